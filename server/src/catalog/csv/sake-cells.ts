@@ -1,0 +1,146 @@
+import {
+  buildFlavor,
+  type CatalogSakeInput,
+  catalogSakeInputSchema,
+  type Flavor,
+  FLAVOR_AXES,
+  type FlavorAxis,
+  getPrefectureName,
+  GRADES,
+  isValidBarcode,
+  LOCALES,
+  type LocalizedText,
+  MAX_AXIS_VALUE,
+  MAX_DESCRIPTION_LENGTH,
+  MAX_NAME_LENGTH,
+  MIN_AXIS_VALUE,
+  normalizeBarcode,
+  parsePercentInput,
+  sanitizeText,
+} from '@kikicho/domain';
+import {
+  type Cells,
+  type CellsResult,
+  collectCellErrors,
+  type ColumnRule,
+  createTextRule,
+  createValueRule,
+  PREFECTURE_RULE,
+} from './cell-validation';
+import {
+  formatListCell,
+  parseBooleanCell,
+  parseGradeCell,
+  parseListCell,
+  parsePrefectureCell,
+} from './cell-values';
+
+const SCIENTIFIC_NOTATION_PATTERN = /^\d(?:[.,]\d+)?E\+?\d+$/i;
+
+function describeBarcodeError(text: string): string {
+  const barcode =
+    parseListCell(text).find((item) => !isValidBarcode(normalizeBarcode(item))) ?? text;
+  return SCIENTIFIC_NOTATION_PATTERN.test(barcode)
+    ? `The spreadsheet turned this barcode into "${barcode}" and lost its digits. Format the column as Text and enter the barcode again.`
+    : `"${barcode}" is not a barcode of 8, 12 or 13 digits with a correct check digit. Separate several barcodes with |.`;
+}
+
+function createAxisRule(axis: FlavorAxis): ColumnRule {
+  return createValueRule(
+    `flavor.${axis}`,
+    `a whole number from ${MIN_AXIS_VALUE} to ${MAX_AXIS_VALUE} (fill in all five flavor axes, or none)`,
+  );
+}
+
+const SAKE_COLUMN_RULES = {
+  name_ja: createTextRule('name.ja', MAX_NAME_LENGTH),
+  name_en: createTextRule('name.en', MAX_NAME_LENGTH),
+  name_ko: createTextRule('name.ko', MAX_NAME_LENGTH),
+  kana: createTextRule('kana', MAX_NAME_LENGTH),
+  brewery: createTextRule('brewery', MAX_NAME_LENGTH),
+  prefecture: PREFECTURE_RULE,
+  grade: createValueRule('grade', `a grade name (純米吟醸) or one of ${GRADES.join(', ')}`),
+  polishing_ratio: createValueRule('polishingRatio', 'a whole percentage from 1 to 100'),
+  abv: createValueRule('abv', 'a percentage from 0 to 25'),
+  unpasteurized: createValueRule('unpasteurized', 'yes or no'),
+  barcodes: { path: 'barcodes', describeError: describeBarcodeError },
+  aroma: createAxisRule('aroma'),
+  sweetness: createAxisRule('sweetness'),
+  acidity: createAxisRule('acidity'),
+  body: createAxisRule('body'),
+  cleanness: createAxisRule('cleanness'),
+  description_ja: createTextRule('description.ja', MAX_DESCRIPTION_LENGTH),
+  description_en: createTextRule('description.en', MAX_DESCRIPTION_LENGTH),
+  description_ko: createTextRule('description.ko', MAX_DESCRIPTION_LENGTH),
+} satisfies Record<string, ColumnRule>;
+
+export type SakeColumn = keyof typeof SAKE_COLUMN_RULES;
+export const SAKE_COLUMNS = Object.keys(SAKE_COLUMN_RULES) as SakeColumn[];
+
+function parseLocalizedCells(
+  cells: Cells<SakeColumn>,
+  field: 'name' | 'description',
+): LocalizedText {
+  const translations: LocalizedText = {};
+  for (const locale of LOCALES) {
+    const text = sanitizeText(cells[`${field}_${locale}`] ?? '');
+    if (text) translations[locale] = text;
+  }
+  return translations;
+}
+
+function parseFlavorCells(cells: Cells<SakeColumn>): Flavor | null {
+  if (FLAVOR_AXES.every((axis) => !cells[axis]?.trim())) return null;
+  return buildFlavor((axis) => Number(cells[axis]?.normalize('NFKC')));
+}
+
+export function parseSakeCells(
+  cells: Cells<SakeColumn>,
+): CellsResult<SakeColumn, CatalogSakeInput> {
+  const name = parseLocalizedCells(cells, 'name');
+  const result = catalogSakeInputSchema.safeParse({
+    name,
+    kana: cells.kana?.trim() || null,
+    brewery: cells.brewery,
+    prefectureCode: parsePrefectureCell(cells.prefecture),
+    grade: parseGradeCell(cells.grade),
+    polishingRatio: parsePercentInput(cells.polishing_ratio ?? ''),
+    abv: parsePercentInput(cells.abv ?? ''),
+    unpasteurized: parseBooleanCell(cells.unpasteurized),
+    barcodes: [...new Set(parseListCell(cells.barcodes).map(normalizeBarcode))],
+    flavor: parseFlavorCells(cells),
+    description: parseLocalizedCells(cells, 'description'),
+  });
+  if (result.success) return { success: true, value: result.data };
+
+  const errors = collectCellErrors(result.error, cells, SAKE_COLUMN_RULES);
+  // This issue belongs to three columns at once, so no column rule reports it.
+  if (Object.keys(name).length === 0) {
+    errors.unshift({ column: 'name_ja', message: 'A name is required in at least one language.' });
+  }
+  return { success: false, errors };
+}
+
+export function formatSakeCells(sake: CatalogSakeInput): Record<SakeColumn, string> {
+  return {
+    name_ja: sake.name.ja ?? '',
+    name_en: sake.name.en ?? '',
+    name_ko: sake.name.ko ?? '',
+    kana: sake.kana ?? '',
+    brewery: sake.brewery,
+    prefecture: sake.prefectureCode === null ? '' : getPrefectureName(sake.prefectureCode, 'en'),
+    grade: sake.grade,
+    polishing_ratio: String(sake.polishingRatio ?? ''),
+    abv: String(sake.abv ?? ''),
+    unpasteurized: sake.unpasteurized ? 'yes' : 'no',
+    barcodes: formatListCell(sake.barcodes),
+    aroma: String(sake.flavor?.aroma ?? ''),
+    sweetness: String(sake.flavor?.sweetness ?? ''),
+    acidity: String(sake.flavor?.acidity ?? ''),
+    body: String(sake.flavor?.body ?? ''),
+    cleanness: String(sake.flavor?.cleanness ?? ''),
+    description_ja: sake.description.ja ?? '',
+    description_en: sake.description.en ?? '',
+    description_ko: sake.description.ko ?? '',
+  };
+}
