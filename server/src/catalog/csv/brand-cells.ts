@@ -12,7 +12,7 @@ import {
   createTextRule,
   PREFECTURE_RULE,
 } from './cell-validation';
-import { formatListCell, parseListCell, parsePrefectureCell } from './cell-values';
+import { formatListCell, parseLineCell, parseListCell, parsePrefectureCell } from './cell-values';
 
 const BRAND_COLUMN_RULES = {
   name: createTextRule('name', MAX_NAME_LENGTH),
@@ -34,13 +34,13 @@ export const BRAND_COLUMNS = Object.keys(BRAND_COLUMN_RULES) as BrandColumn[];
 
 export function parseBrandCells(cells: Cells<BrandColumn>): CellsResult<BrandColumn, BrandInput> {
   const result = brandInputSchema.safeParse({
-    name: cells.name,
-    kana: cells.kana,
-    romaji: cells.romaji,
-    hangul: cells.hangul,
+    name: parseLineCell(cells.name),
+    kana: parseLineCell(cells.kana),
+    romaji: parseLineCell(cells.romaji),
+    hangul: parseLineCell(cells.hangul),
     aliases: parseListCell(cells.aliases),
-    brewery: cells.brewery,
-    breweryRomaji: cells.brewery_romaji,
+    brewery: parseLineCell(cells.brewery),
+    breweryRomaji: parseLineCell(cells.brewery_romaji),
     prefectureCode: parsePrefectureCell(cells.prefecture),
   });
   return result.success

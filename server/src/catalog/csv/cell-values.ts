@@ -1,6 +1,11 @@
-import { type Grade, GRADE_NAMES, GRADES, normalizeSearchText, PREFECTURES } from '@kikicho/domain';
-
-// Each parser returns unrecognized text unchanged, so that the domain schema rejects it.
+import {
+  type Grade,
+  GRADE_NAMES,
+  GRADES,
+  normalizeSearchText,
+  PREFECTURES,
+  sanitizeText,
+} from '@kikicho/domain';
 
 const LIST_SEPARATOR = '|';
 
@@ -8,7 +13,10 @@ function buildLookupKey(text: string): string {
   return normalizeSearchText(text).replaceAll('_', '');
 }
 
-/** The returned parser maps blank text to undefined, which selects the schema's default. */
+/**
+ * The returned parser maps blank text to undefined, which selects the schema's default, and returns
+ * unknown text unchanged, which the schema rejects.
+ */
 function createLookupParser<Value>(entries: [value: Value, spellings: string[]][]) {
   const valuesByKey = new Map(
     entries.flatMap(([value, spellings]) =>
@@ -56,8 +64,13 @@ export const parseBooleanCell = createLookupParser([
   [false, ['no', 'n', 'false', '0', 'off', 'いいえ', '×', '火入れ', '아니요', '아니오']],
 ]);
 
+/** Collapses the line breaks, tabs and no-break spaces that pasted names carry. */
+export function parseLineCell(text = ''): string {
+  return sanitizeText(text).replace(/\s+/g, ' ');
+}
+
 export function parseListCell(text = ''): string[] {
-  const items = text.split(/[|｜\n]/).map((item) => item.trim());
+  const items = text.split(/[|｜\n]/).map(parseLineCell);
   return [...new Set(items.filter(Boolean))];
 }
 

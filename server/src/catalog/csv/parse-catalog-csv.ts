@@ -6,7 +6,10 @@ import {
 } from '@kikicho/domain';
 import { BRAND_COLUMNS, type BrandColumn, parseBrandCells } from './brand-cells';
 import type { Cells, CellsResult } from './cell-validation';
-import { type CsvEncoding, type CsvError, readTable, type TableFormat } from './read-table';
+import { type CsvError, UnreadableCsvError } from './csv-error';
+import type { TableFormat } from './header';
+import type { CsvEncoding } from './read-records';
+import { readTable, type Table } from './read-table';
 import { parseSakeCells, SAKE_COLUMNS, type SakeColumn } from './sake-cells';
 
 export interface CsvRow<Column extends string, Value> {
@@ -67,17 +70,20 @@ const SAKE_FORMAT: CatalogFormat<SakeColumn, CatalogSakeInput> = {
   ],
 };
 
-function parseCatalogCsv<Column extends string, Value>(
-  bytes: Uint8Array,
-  encoding: CsvEncoding,
+function validateTable<Column extends string, Value>(
+  table: Table<Column>,
   format: CatalogFormat<Column, Value>,
 ): CsvResult<Column, Value> {
-  const table = readTable(bytes, encoding, format);
   const rows: CsvRow<Column, Value>[] = [];
-  const errors = [...table.errors];
+  const errors: CsvError[] = [];
   const rowNumbersByKey = new Map<string, number>();
 
-  for (const { rowNumber, cells } of table.rows) {
+  for (const { rowNumber, cells, extraCell } of table.rows) {
+    if (extraCell) {
+      const message = `"${extraCell}" is in a column with no heading. If an earlier cell holds a comma or semicolon, enclose that cell in quotation marks.`;
+      errors.push({ rowNumber, column: null, message });
+      continue;
+    }
     const result = format.parseCells(cells);
     if (!result.success) {
       errors.push(...result.errors.map((error) => ({ rowNumber, ...error })));
@@ -94,6 +100,25 @@ function parseCatalogCsv<Column extends string, Value>(
     rows.push({ rowNumber, cells, value: result.value });
   }
   return { ...table, rows, errors };
+}
+
+function parseCatalogCsv<Column extends string, Value>(
+  bytes: Uint8Array,
+  encoding: CsvEncoding,
+  format: CatalogFormat<Column, Value>,
+): CsvResult<Column, Value> {
+  try {
+    return validateTable(readTable(bytes, encoding, format), format);
+  } catch (error) {
+    if (!(error instanceof UnreadableCsvError)) throw error;
+    const { rowNumber, message } = error;
+    return {
+      columns: [],
+      ignoredColumns: [],
+      rows: [],
+      errors: [{ rowNumber, column: null, message }],
+    };
+  }
 }
 
 export function parseBrandCsv(

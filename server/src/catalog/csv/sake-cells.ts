@@ -31,17 +31,20 @@ import {
   formatListCell,
   parseBooleanCell,
   parseGradeCell,
+  parseLineCell,
   parseListCell,
   parsePrefectureCell,
 } from './cell-values';
 
-const SCIENTIFIC_NOTATION_PATTERN = /^\d(?:[.,]\d+)?E\+?\d+$/i;
+const MAX_ABV_FRACTION = 0.25;
+// Scientific notation, decimal places or digit grouping.
+const FORMATTED_NUMBER_PATTERN = /^(\d([.,]\d+)?E\+?\d+|\d+[.,]0+|\d{1,3}([.,]\d{3})+)$/i;
 
 function describeBarcodeError(text: string): string {
   const barcode =
     parseListCell(text).find((item) => !isValidBarcode(normalizeBarcode(item))) ?? text;
-  return SCIENTIFIC_NOTATION_PATTERN.test(barcode)
-    ? `The spreadsheet turned this barcode into "${barcode}" and lost its digits. Format the column as Text and enter the barcode again.`
+  return FORMATTED_NUMBER_PATTERN.test(barcode)
+    ? `The spreadsheet turned this barcode into the number "${barcode}". Format the column as Text and enter the barcode again.`
     : `"${barcode}" is not a barcode of 8, 12 or 13 digits with a correct check digit. Separate several barcodes with |.`;
 }
 
@@ -61,7 +64,7 @@ const SAKE_COLUMN_RULES = {
   prefecture: PREFECTURE_RULE,
   grade: createValueRule('grade', `a grade name (純米吟醸) or one of ${GRADES.join(', ')}`),
   polishing_ratio: createValueRule('polishingRatio', 'a whole percentage from 1 to 100'),
-  abv: createValueRule('abv', 'a percentage from 0 to 25'),
+  abv: createValueRule('abv', 'a percentage from 0 to 25 (write 15.5% as 15.5)'),
   unpasteurized: createValueRule('unpasteurized', 'yes or no'),
   barcodes: { path: 'barcodes', describeError: describeBarcodeError },
   aroma: createAxisRule('aroma'),
@@ -81,12 +84,19 @@ function parseLocalizedCells(
   cells: Cells<SakeColumn>,
   field: 'name' | 'description',
 ): LocalizedText {
+  const parseText = field === 'name' ? parseLineCell : sanitizeText;
   const translations: LocalizedText = {};
   for (const locale of LOCALES) {
-    const text = sanitizeText(cells[`${field}_${locale}`] ?? '');
+    const text = parseText(cells[`${field}_${locale}`] ?? '');
     if (text) translations[locale] = text;
   }
   return translations;
+}
+
+/** Rejects 0.155, which is how a spreadsheet writes 15.5% once the cell loses its format. */
+function parseAbvCell(text = ''): number | null {
+  const abv = parsePercentInput(text);
+  return abv && abv <= MAX_ABV_FRACTION ? NaN : abv;
 }
 
 function parseFlavorCells(cells: Cells<SakeColumn>): Flavor | null {
@@ -100,12 +110,12 @@ export function parseSakeCells(
   const name = parseLocalizedCells(cells, 'name');
   const result = catalogSakeInputSchema.safeParse({
     name,
-    kana: cells.kana?.trim() || null,
-    brewery: cells.brewery,
+    kana: parseLineCell(cells.kana) || null,
+    brewery: parseLineCell(cells.brewery),
     prefectureCode: parsePrefectureCell(cells.prefecture),
     grade: parseGradeCell(cells.grade),
     polishingRatio: parsePercentInput(cells.polishing_ratio ?? ''),
-    abv: parsePercentInput(cells.abv ?? ''),
+    abv: parseAbvCell(cells.abv),
     unpasteurized: parseBooleanCell(cells.unpasteurized),
     barcodes: [...new Set(parseListCell(cells.barcodes).map(normalizeBarcode))],
     flavor: parseFlavorCells(cells),
