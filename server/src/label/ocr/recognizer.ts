@@ -1,0 +1,30 @@
+import { readFile } from 'node:fs/promises';
+import type { Box } from './box';
+import { createGlyphDecoder, type Glyph } from './glyphs';
+import { loadModel } from './onnx-model';
+import type { Photo } from './photo';
+import { sampleBox } from './sample-box';
+
+/** Reads the line in `box`. `stretch` scales the crop along the reading direction. */
+export type RecognizeText = (photo: Photo, box: Box, stretch?: number) => Promise<Glyph[]>;
+
+const INPUT_HEIGHT = 48;
+const MAX_INPUT_WIDTH = 1280;
+const FRAME_WIDTH = 8;
+
+export async function loadRecognizer(
+  modelPath: string,
+  charactersPath: string,
+): Promise<RecognizeText> {
+  const runModel = await loadModel(modelPath);
+  const characters = (await readFile(charactersPath, 'utf8')).replace(/\n$/, '').split('\n');
+  const decodeGlyphs = createGlyphDecoder(characters);
+  return async (photo, box, stretch = 1) => {
+    const idealWidth = (INPUT_HEIGHT * stretch * box.length) / box.thickness;
+    const clampedWidth = Math.max(INPUT_HEIGHT, Math.min(MAX_INPUT_WIDTH, idealWidth));
+    const width = Math.round(clampedWidth / FRAME_WIDTH) * FRAME_WIDTH;
+    const { data, dims } = await runModel(sampleBox(photo, box, width, INPUT_HEIGHT));
+    const [, frameCount = 0] = dims;
+    return decodeGlyphs(data, frameCount);
+  };
+}
