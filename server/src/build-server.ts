@@ -1,0 +1,26 @@
+import helmet from '@fastify/helmet';
+import type { FastifyInstance } from 'fastify';
+import { apiRoutes } from './api-routes';
+import { createCatalogCache } from './catalog/catalog-cache';
+import type { RouteDependencies, ServerDependencies } from './dependencies';
+import { createFastify, type HttpOptions } from './http/create-fastify';
+import { createPopularityCache } from './picks/popularity-cache';
+
+/** Assembles the server without listening. The caller owns and closes `dependencies`. */
+export async function buildServer(
+  dependencies: ServerDependencies,
+  options: HttpOptions,
+): Promise<FastifyInstance> {
+  const { pool, clock } = dependencies;
+  const routeDependencies: RouteDependencies = {
+    ...dependencies,
+    catalogCache: createCatalogCache(pool),
+    popularityCache: createPopularityCache(pool, clock),
+  };
+
+  const app = createFastify(options);
+  // The default resource policy would block catalog photos on any other origin.
+  await app.register(helmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });
+  await app.register(apiRoutes, routeDependencies);
+  return app;
+}
