@@ -3,6 +3,7 @@ import type pg from 'pg';
 import type { Mailer } from './auth/mailer';
 import type { CatalogCache } from './catalog/catalog-cache';
 import type { LabelReader } from './label/label-reader';
+import type { ModelServerClient } from './model-server/model-server-client';
 import type { PopularityCache } from './picks/popularity-cache';
 import type { Clock } from './time';
 
@@ -11,6 +12,7 @@ export interface ServerDependencies {
   mailer: Mailer;
   reader: LabelReader;
   clock: Clock;
+  modelServer?: ModelServerClient;
 }
 
 export interface RouteDependencies extends ServerDependencies {

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { User } from '@kikicho/domain';
+import type { MailMessage } from '../../src/auth/mailer';
 
 /** A minimal HTTP client that returns error responses instead of throwing. */
 export function createTestClient(
@@ -39,9 +40,13 @@ export function createTestClient(
   };
 }
 
+export function findSignInCode(messages: MailMessage[], email: string): string | undefined {
+  return messages.findLast((message) => message.to === email)?.text.match(/\d{6}/)?.[0];
+}
+
 export interface SignInTarget {
   url: string;
-  getSignInCode(email: string): string | undefined;
+  getSignInCode(email: string): string | undefined | Promise<string | undefined>;
 }
 
 /** Signs in through the real routes and returns a client for that account. */
@@ -50,7 +55,7 @@ export async function signIn(server: SignInTarget, email = `${randomUUID()}@exam
   await guest.sendRequest('POST', '/auth/code', { email, locale: 'en' });
   const { status, body } = await guest.sendRequest('POST', '/auth/session', {
     email,
-    code: server.getSignInCode(email),
+    code: await server.getSignInCode(email),
   });
   if (status !== 200) throw new Error(`Sign-in of ${email} failed with status ${status}`);
   const { token, user } = body as { token: string; user: User };

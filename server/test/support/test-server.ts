@@ -5,7 +5,7 @@ import { migrateDatabase } from '../../src/database/migrate';
 import { createPool } from '../../src/database/pool';
 import type { ServerDependencies } from '../../src/dependencies';
 import type { LabelReader, LabelResult } from '../../src/label/label-reader';
-import { createTestClient } from './api-client';
+import { createTestClient, findSignInCode } from './api-client';
 import { createTemporaryDatabase } from './local-postgres';
 
 export const STUB_LABEL_RESULT: LabelResult = {
@@ -18,10 +18,6 @@ export const STUB_LABEL_RESULT: LabelResult = {
     polishingRatio: 60,
   },
 };
-
-export function findSignInCode(messages: MailMessage[], email: string): string | undefined {
-  return messages.findLast((message) => message.to === email)?.text.match(/\d{6}/)?.[0];
-}
 
 function createManualClock() {
   let nowMs = Date.parse('2026-06-15T03:00:00Z');
