@@ -80,7 +80,10 @@ async function writeLabelPicture(
     <rect x="170" y="290" width="560" height="800" fill="${paperColor}"/>
     <rect x="186" y="306" width="528" height="768" fill="none" stroke="#B99A4E" stroke-width="3"/>
     ${textElements.join('')}`;
-  await writeFile(path.join(__dirname, fileName), await renderJpeg(content, PICTURE_SIZE));
+  await writeFile(
+    path.join(import.meta.dirname, fileName),
+    await renderJpeg(content, PICTURE_SIZE),
+  );
 }
 
 async function writeSampleLabels(): Promise<void> {
@@ -90,4 +93,4 @@ async function writeSampleLabels(): Promise<void> {
   await writeLabelPicture('dassai-back.jpg', DASSAI, await drawBackText(DASSAI, DASSAI_BACK_LINES));
 }
 
-void writeSampleLabels();
+await writeSampleLabels();
