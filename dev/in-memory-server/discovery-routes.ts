@@ -25,7 +25,7 @@ export const discoveryRoutes: InMemoryPlugin = async (app, { state }) => {
       state
         .listTastings(account)
         .filter(({ tasting }) => tasting.shared)
-        .map(({ sake, tasting: { id, sakeId, rating, notes, sharedUpdatedAt } }) => ({
+        .map(({ sake, tasting: { id, sakeId, rating, notes } }) => ({
           id,
           tastingId: id,
           displayName: account.user.displayName,
@@ -33,7 +33,7 @@ export const discoveryRoutes: InMemoryPlugin = async (app, { state }) => {
           sake,
           rating,
           notes,
-          createdAt: sharedUpdatedAt,
+          createdAt: account.shareTimestamps.get(id) ?? '',
         })),
     );
     return reviews.sort((a, b) => b.createdAt.localeCompare(a.createdAt));

@@ -22,6 +22,8 @@ export interface Account {
   photos: Map<string, Buffer>;
   scanIds: Set<string>;
   rewardedRecordIds: Set<string>;
+  /** When each tasting was first shared, by ID. */
+  shareTimestamps: Map<string, string>;
 }
 
 export type InMemoryPlugin = FastifyPluginAsyncZod<{
@@ -61,6 +63,7 @@ export function createState(fixtures: Fixtures) {
       photos: new Map(),
       scanIds: new Set(),
       rewardedRecordIds: new Set(),
+      shareTimestamps: new Map(),
     };
     accountsByEmail.set(email, account);
     return account;
@@ -80,12 +83,8 @@ export function createState(fixtures: Fixtures) {
 
   for (const { email, displayName, tasting, sharedAt } of fixtures.reviews) {
     const account = findOrCreateAccount(email, displayName);
-    const timestamp = sharedAt.toISOString();
-    account.records.set(tasting.id, {
-      ...tasting,
-      updatedAt: timestamp,
-      sharedUpdatedAt: timestamp,
-    });
+    account.shareTimestamps.set(tasting.id, sharedAt.toISOString());
+    account.records.set(tasting.id, tasting);
     account.changeLog.push(tasting.id);
   }
 

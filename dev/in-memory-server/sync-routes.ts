@@ -13,6 +13,9 @@ function storeRecord(account: Account, record: SyncRecord): void {
   if (merged === stored) return;
   account.records.set(record.id, merged);
   account.changeLog.push(record.id);
+  if (merged.kind === 'tasting' && merged.shared && !account.shareTimestamps.has(record.id)) {
+    account.shareTimestamps.set(record.id, new Date().toISOString());
+  }
   if (!('rewardedTo' in merged) || merged.rewardedTo === 'device') return;
   if (merged.rewardedTo || qualifiesForReward(merged)) account.rewardedRecordIds.add(record.id);
 }
