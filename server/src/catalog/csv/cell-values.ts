@@ -2,10 +2,13 @@ import {
   type Grade,
   GRADE_NAMES,
   GRADES,
+  LOCALES,
+  type LocalizedText,
   normalizeSearchText,
   PREFECTURES,
   sanitizeText,
 } from '@kikicho/domain';
+import type { Cells } from './cell-validation';
 
 const LIST_SEPARATOR = '|';
 
@@ -67,6 +70,25 @@ export const parseBooleanCell = createLookupParser([
 /** Collapses the line breaks, tabs and no-break spaces that pasted names carry. */
 export function parseLineCell(text = ''): string {
   return sanitizeText(text).replace(/\s+/g, ' ');
+}
+
+/** Browsers and Windows write a line break as CRLF, which would count as two characters. */
+export function parseMultilineCell(text = ''): string {
+  return sanitizeText(text).replace(/\r\n?/g, '\n');
+}
+
+/** Reads the columns `field`_en, `field`_ko and `field`_ja, leaving out blank translations. */
+export function parseLocalizedCells(
+  cells: Cells<string>,
+  field: string,
+  parseCell: (text?: string) => string,
+): LocalizedText {
+  const translations: LocalizedText = {};
+  for (const locale of LOCALES) {
+    const text = parseCell(cells[`${field}_${locale}`]);
+    if (text) translations[locale] = text;
+  }
+  return translations;
 }
 
 export function parseListCell(text = ''): string[] {

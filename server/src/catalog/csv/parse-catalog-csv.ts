@@ -1,16 +1,11 @@
-import {
-  type BrandInput,
-  type CatalogSakeInput,
-  getBrandIdentityKey,
-  getIdentityKeys,
-} from '@kikicho/domain';
-import { BRAND_COLUMNS, type BrandColumn, parseBrandCells } from './brand-cells';
-import type { Cells, CellsResult } from './cell-validation';
+import type { BrandInput, CatalogSakeInput } from '@kikicho/domain';
+import type { BrandColumn } from './brand-cells';
+import type { Cells } from './cell-validation';
 import { type CsvError, UnreadableCsvError } from './csv-error';
-import type { TableFormat } from './header';
+import { BRAND_FORMAT, type CatalogFormat, SAKE_FORMAT } from './formats';
 import type { CsvEncoding } from './read-records';
 import { readTable, type Table } from './read-table';
-import { parseSakeCells, SAKE_COLUMNS, type SakeColumn } from './sake-cells';
+import type { SakeColumn } from './sake-cells';
 
 export interface CsvRow<Column extends string, Value> {
   /** The row as a spreadsheet numbers it. */
@@ -29,46 +24,6 @@ export interface CsvResult<Column extends string, Value> {
   rows: CsvRow<Column, Value>[];
   errors: CsvError[];
 }
-
-/** A value that only one row of a file may hold. */
-interface UniqueKey {
-  key: string;
-  column: string | null;
-  /** The subject of the error message. */
-  label: string;
-}
-
-interface CatalogFormat<Column extends string, Value> extends TableFormat<Column> {
-  parseCells: (cells: Cells<Column>) => CellsResult<Column, Value>;
-  getUniqueKeys: (value: Value) => UniqueKey[];
-}
-
-const BRAND_FORMAT: CatalogFormat<BrandColumn, BrandInput> = {
-  columns: BRAND_COLUMNS,
-  requiredColumnGroups: [['name'], ['brewery'], ['prefecture']],
-  parseCells: parseBrandCells,
-  getUniqueKeys: (brand) => [
-    {
-      key: getBrandIdentityKey(brand),
-      column: null,
-      label: 'The same brand (name, brewery and prefecture)',
-    },
-  ],
-};
-
-const SAKE_FORMAT: CatalogFormat<SakeColumn, CatalogSakeInput> = {
-  columns: SAKE_COLUMNS,
-  requiredColumnGroups: [['name_ja', 'name_en', 'name_ko'], ['brewery']],
-  parseCells: parseSakeCells,
-  getUniqueKeys: (sake) => [
-    ...getIdentityKeys(sake).map((key) => ({
-      key,
-      column: null,
-      label: 'The same sake (name, brewery, grade and polishing ratio)',
-    })),
-    ...sake.barcodes.map((key) => ({ key, column: 'barcodes', label: `Barcode ${key}` })),
-  ],
-};
 
 function validateTable<Column extends string, Value>(
   table: Table<Column>,
@@ -102,7 +57,7 @@ function validateTable<Column extends string, Value>(
   return { ...table, rows, errors };
 }
 
-function parseCatalogCsv<Column extends string, Value>(
+export function parseCatalogCsv<Column extends string, Value>(
   bytes: Uint8Array,
   encoding: CsvEncoding,
   format: CatalogFormat<Column, Value>,

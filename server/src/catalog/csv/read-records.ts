@@ -9,10 +9,14 @@ const ENCODING_ERRORS: Record<CsvEncoding, string> = {
   shift_jis: 'The file is not in the Shift_JIS encoding. Save it as "CSV UTF-8" and choose UTF-8.',
 };
 
+// Bounds memory use: 20 MB of short lines would be millions of records.
+const MAX_ROW_COUNT = 100_000;
+
 // Empty lines stay in the result, so that a record's index gives its spreadsheet row.
 const PARSE_OPTIONS: Options = {
   record_delimiter: ['\r\n', '\n', '\r'],
   relax_column_count: true,
+  to: MAX_ROW_COUNT + 1,
   trim: true,
 };
 
@@ -27,7 +31,11 @@ export function decodeText(bytes: Uint8Array, encoding: CsvEncoding): string {
 
 export function parseRecords(text: string, delimiter: string): string[][] {
   try {
-    return parse(text, { ...PARSE_OPTIONS, delimiter });
+    const records = parse(text, { ...PARSE_OPTIONS, delimiter });
+    if (records.length <= MAX_ROW_COUNT) return records;
+    throw new UnreadableCsvError(
+      `The file has more than ${MAX_ROW_COUNT.toLocaleString('en')} rows, counting empty ones. Delete the empty rows or split the file.`,
+    );
   } catch (error) {
     if (!(error instanceof CsvSyntaxError)) throw error;
     throw new UnreadableCsvError(

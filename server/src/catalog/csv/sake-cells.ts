@@ -8,15 +8,12 @@ import {
   getPrefectureName,
   GRADES,
   isValidBarcode,
-  LOCALES,
-  type LocalizedText,
   MAX_AXIS_VALUE,
   MAX_DESCRIPTION_LENGTH,
   MAX_NAME_LENGTH,
   MIN_AXIS_VALUE,
   normalizeBarcode,
   parsePercentInput,
-  sanitizeText,
 } from '@kikicho/domain';
 import {
   type Cells,
@@ -33,6 +30,8 @@ import {
   parseGradeCell,
   parseLineCell,
   parseListCell,
+  parseLocalizedCells,
+  parseMultilineCell,
   parsePrefectureCell,
 } from './cell-values';
 
@@ -80,19 +79,6 @@ const SAKE_COLUMN_RULES = {
 export type SakeColumn = keyof typeof SAKE_COLUMN_RULES;
 export const SAKE_COLUMNS = Object.keys(SAKE_COLUMN_RULES) as SakeColumn[];
 
-function parseLocalizedCells(
-  cells: Cells<SakeColumn>,
-  field: 'name' | 'description',
-): LocalizedText {
-  const parseText = field === 'name' ? parseLineCell : sanitizeText;
-  const translations: LocalizedText = {};
-  for (const locale of LOCALES) {
-    const text = parseText(cells[`${field}_${locale}`] ?? '');
-    if (text) translations[locale] = text;
-  }
-  return translations;
-}
-
 /** Rejects 0.155, which is how a spreadsheet writes 15.5% once the cell loses its format. */
 function parseAbvCell(text = ''): number | null {
   const abv = parsePercentInput(text);
@@ -107,7 +93,7 @@ function parseFlavorCells(cells: Cells<SakeColumn>): Flavor | null {
 export function parseSakeCells(
   cells: Cells<SakeColumn>,
 ): CellsResult<SakeColumn, CatalogSakeInput> {
-  const name = parseLocalizedCells(cells, 'name');
+  const name = parseLocalizedCells(cells, 'name', parseLineCell);
   const result = catalogSakeInputSchema.safeParse({
     name,
     kana: parseLineCell(cells.kana) || null,
@@ -119,7 +105,7 @@ export function parseSakeCells(
     unpasteurized: parseBooleanCell(cells.unpasteurized),
     barcodes: [...new Set(parseListCell(cells.barcodes).map(normalizeBarcode))],
     flavor: parseFlavorCells(cells),
-    description: parseLocalizedCells(cells, 'description'),
+    description: parseLocalizedCells(cells, 'description', parseMultilineCell),
   });
   if (result.success) return { success: true, value: result.data };
 
