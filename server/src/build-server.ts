@@ -1,6 +1,8 @@
 import helmet from '@fastify/helmet';
 import type { FastifyInstance } from 'fastify';
 import { apiRoutes } from './api-routes';
+import { backofficeRoutes } from './backoffice/routes';
+import { BACKOFFICE_PATH } from './backoffice/urls';
 import { createCatalogCache } from './catalog/catalog-cache';
 import type { RouteDependencies, ServerDependencies } from './dependencies';
 import { createFastify, type HttpOptions } from './http/create-fastify';
@@ -22,5 +24,9 @@ export async function buildServer(
   // The default resource policy would block catalog photos on any other origin.
   await app.register(helmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });
   await app.register(apiRoutes, routeDependencies);
+  await app.register(backofficeRoutes, {
+    prefix: BACKOFFICE_PATH,
+    dependencies: routeDependencies,
+  });
   return app;
 }
