@@ -1,14 +1,16 @@
-import type { Grade, LabelDetails, LabelField } from '@kikicho/domain';
+import type { LabelDetails, LabelField } from '@kikicho/domain';
 import { findAbvs } from './grammar/abv';
 import { BOTTLING_HEADING_PATTERN, findBottlingDates } from './grammar/bottling-date';
-import { isUnpasteurized, parseGrade } from './grammar/grade';
+import { isUnpasteurized } from './grammar/grade';
 import { findPolishingRatios, isRatioAllowed } from './grammar/polishing-ratio';
+import type { Layout } from './layout';
 import { getCoveredFraction, padBox } from './ocr/box';
+import { rankGrades } from './rank-grades';
 import type { TextLine } from './text-line';
-import { rankFindings, type Vote } from './vote';
+import { rankFindings, selectWinner, type Vote } from './vote';
 
-const MIN_SUPPORT = 0.45;
-const CONFIDENT_SUPPORT = 0.85;
+const MIN_MARGIN = 0.45;
+const MIN_CONFIDENT_MARGIN = 0.85;
 // In character sizes.
 const MAX_HEADING_DISTANCE = 2.5;
 
@@ -22,21 +24,15 @@ function rankDates(lines: TextLine[], today: string): Vote<string>[] {
   });
 }
 
-function rankGrades(lines: TextLine[]): Vote<Grade>[] {
-  const value = parseGrade(lines.map(({ text }) => text).join('\n'));
-  return value ? [{ value, support: 1 }] : [];
-}
-
-export function readDetails(lines: TextLine[], today: string) {
+export function readDetails(lines: TextLine[], layout: Layout, today: string) {
   const lowConfidenceFields: LabelField[] = [];
-  function selectValue<Value>(field: LabelField, [best, rival]: Vote<Value>[]): Value | null {
-    const margin = (best?.support ?? 0) - (rival?.support ?? 0) / 2;
-    if (!best || margin < MIN_SUPPORT) return null;
-    if (margin < CONFIDENT_SUPPORT) lowConfidenceFields.push(field);
-    return best.value;
+  function selectValue<Value>(field: LabelField, votes: Vote<Value>[]): Value | null {
+    const value = selectWinner(votes, MIN_MARGIN);
+    if (value !== selectWinner(votes, MIN_CONFIDENT_MARGIN)) lowConfidenceFields.push(field);
+    return value;
   }
 
-  const grade = selectValue('grade', rankGrades(lines));
+  const grade = selectValue('grade', rankGrades(lines, layout));
   const ratios = rankFindings(lines, ({ text }) => findPolishingRatios(text));
   const abvs = rankFindings(lines, ({ text }) => findAbvs(text));
   const allowedRatios = ratios.filter(({ value }) => isRatioAllowed(value, grade));

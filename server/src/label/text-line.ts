@@ -16,17 +16,23 @@ export interface TextLine {
   text: string;
   /** One per UTF-16 unit of `text`. */
   confidences: number[];
+  /** The mean of `confidences`. */
+  confidence: number;
+  /** Whether it was made by joining two recognized lines. */
+  isJoined?: boolean;
 }
 
 const MIN_TERM_EVIDENCE = 7;
 const MIN_TERM_EVIDENCE_RATIO = 0.5;
-const findVocabulary = buildLexicon(VOCABULARY);
+const findVocabulary = buildLexicon(VOCABULARY, {
+  getMinEvidence: (maxEvidence) =>
+    Math.max(MIN_TERM_EVIDENCE, MIN_TERM_EVIDENCE_RATIO * maxEvidence),
+});
 
 function findTerms(glyphs: Glyph[]): Match<Term>[] {
-  const matches = findVocabulary(glyphs)
-    .filter(({ evidence }) => evidence >= MIN_TERM_EVIDENCE)
-    .filter(({ evidence, maxEvidence }) => evidence >= MIN_TERM_EVIDENCE_RATIO * maxEvidence)
-    .sort((first, second) => second.evidence - first.evidence);
+  const matches = findVocabulary(glyphs).toSorted(
+    (first, second) => second.evidence - first.evidence,
+  );
   const terms: Match<Term>[] = [];
   for (const match of matches) {
     if (!terms.some((term) => hasOverlap(term, match))) terms.push(match);
@@ -42,23 +48,8 @@ export function buildTextLine(glyphs: Glyph[], box: Box, centrality: number): Te
     if (index > term.start) return [];
     return [{ ...glyph, text: term.entry.spelling, confidence: term.evidence / term.maxEvidence }];
   });
-  return {
-    glyphs,
-    box,
-    centrality,
-    terms,
-    text: tokens.map(({ text }) => text).join(''),
-    confidences: tokens.flatMap(({ text, confidence }) => Array(text.length).fill(confidence)),
-  };
-}
-
-/** Returns the mean confidence of `line.text.slice(start, end)`. */
-export function getMeanConfidence(line: TextLine, start?: number, end?: number): number {
-  const confidences = line.confidences.slice(start, end);
-  return confidences.reduce((sum, confidence) => sum + confidence / confidences.length, 0);
-}
-
-/** A crop can hold several rows, so its length per character also bounds the size. */
-export function getCharacterSize({ box, text }: TextLine): number {
-  return Math.min(box.thickness, (1.6 * box.length) / text.length);
+  const text = tokens.map((token) => token.text).join('');
+  const confidences = tokens.flatMap((token) => Array(token.text.length).fill(token.confidence));
+  const confidence = confidences.reduce((sum, value) => sum + value / text.length, 0);
+  return { glyphs, box, centrality, terms, text, confidences, confidence };
 }

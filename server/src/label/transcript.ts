@@ -16,6 +16,7 @@ function layOutRow(text: string, size: number, y: number): TextLine {
     text: character,
     probabilities: new Map([[toMatchKey(character), 1]]),
     confidence: 1,
+    likelyKeys: [toMatchKey(character)],
     blankProbability: 0,
     position: (index + 0.5) / text.length,
   }));

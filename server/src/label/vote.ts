@@ -7,21 +7,29 @@ export interface Vote<Value> {
   support: number;
 }
 
-/** Sums `scores` so that each counts half as much as the next higher one. */
-export function sumDiminishing(scores: number[]): number {
-  return scores
-    .toSorted((first, second) => second - first)
-    .reduce((sum, score, rank) => sum + score / 2 ** rank, 0);
+export function compareSupport(first: Vote<unknown>, second: Vote<unknown>): number {
+  return second.support - first.support;
 }
 
-/** Groups `votes` by value, best supported first. */
-export function tallyVotes<Value>(votes: Vote<Value>[]): Vote<Value>[] {
-  return [...new Set(votes.map(({ value }) => value))]
-    .map((value) => {
-      const supports = votes.filter((vote) => vote.value === value).map(({ support }) => support);
-      return { value, support: sumDiminishing([...new Set(supports)]) };
-    })
-    .sort((first, second) => second.support - first.support);
+/** Merges the votes that share a key under their best supported value, and ranks the results. */
+export function tallyVotes<Value>(
+  votes: Vote<Value>[],
+  getKey: (value: Value) => string = String,
+): Vote<Value>[] {
+  const tallies = new Map<string, { value: Value; supports: Set<number> }>();
+  for (const { value, support } of votes.toSorted(compareSupport)) {
+    const tally = tallies.get(getKey(value)) ?? { value, supports: new Set() };
+    // A joined line repeats the glyphs of its parts. The set counts them once.
+    tally.supports.add(support);
+    tallies.set(getKey(value), tally);
+  }
+  return [...tallies.values()]
+    .map(({ value, supports }) => ({
+      value,
+      // Crops of one line share their errors, so each counts half as much as the previous one.
+      support: [...supports].reduce((sum, support, rank) => sum + support / 2 ** rank, 0),
+    }))
+    .sort(compareSupport);
 }
 
 /** Ranks the values found in `lines` by their form's weight and their least confident character. */
@@ -37,4 +45,9 @@ export function rankFindings<Value>(
       })),
     ),
   );
+}
+
+/** Returns the best value if its support, less half of the runner-up's, reaches `minMargin`. */
+export function selectWinner<Value>([best, rival]: Vote<Value>[], minMargin: number): Value | null {
+  return best && best.support - (rival?.support ?? 0) / 2 >= minMargin ? best.value : null;
 }

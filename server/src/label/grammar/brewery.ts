@@ -1,11 +1,15 @@
 import { modernizeKanji, PREFECTURES } from '@kikicho/domain';
 import { findForms, type Finding, type Form } from './finding';
 
-export const LEGAL_FORM = '(?:(?:株式|有限|合資|合名|合同)会社|\\([株有資名]\\))';
-export const BREWERY_SUFFIX = '(?:(?:酒造|醸造|銘醸)(?:本店|店|場|所|部)?|本家|本店|商店|酒類)';
+const LEGAL_FORM = '(?:(?:株式|有限|合資|合名|合同)会社|\\([株有資名]\\))';
+const BREWERY_SUFFIX = '(?:(?:酒造|醸造|銘醸)(?:本店|店|場|所|部)?|本家|本店|商店|酒類)';
 const NAME_CHARACTER = '(?:(?![者])[\\p{sc=Han}のノヶケ])';
 // An address or a heading can run straight into the name.
 const NAME_START = `(?<=^|[^\\p{sc=Han}\\p{sc=Hiragana}\\p{sc=Katakana}]|製造者|[製醸]造元|蔵元|番地|号|会社)(?![製醸]造|蔵元|番地|号|${LEGAL_FORM})`;
+const COMPANY_PATTERN = new RegExp(
+  `${LEGAL_FORM}|${BREWERY_SUFFIX}|謹醸|s[hy]uzo|jozo|brew|ltd|inc`,
+  'i',
+);
 const DISTRIBUTOR_PATTERN = /販売[者元]|発売元|輸入[者元]|import|distribut/i;
 
 function defineForm(source: string, weight: number): Form<string> {
@@ -26,6 +30,10 @@ const PREFECTURE_FORMS = PREFECTURES.map(({ code, name }): Form<number> => ({
   weight: 1,
   parse: () => code,
 }));
+
+export function isCompanyLine(text: string): boolean {
+  return COMPANY_PATTERN.test(text);
+}
 
 export function isDistributorLine(text: string): boolean {
   return DISTRIBUTOR_PATTERN.test(text);

@@ -18,7 +18,7 @@ export interface Form<Value> {
 
 const KANJI_DIGITS = '〇一二三四五六七八九';
 /** Matches 55, 15.5, 五五 and 五十五. */
-export const NUMBER = `(?:\\d+(?:[.,]\\d)?|[${KANJI_DIGITS}十]+(?:[.・][${KANJI_DIGITS}])?)`;
+export const NUMBER = `(?:\\d+(?:[.,]\\d)?|[${KANJI_DIGITS}十]+0?(?:[.・][${KANJI_DIGITS}])?)`;
 export const NOT_AFTER_DIGIT = `(?<![\\d${KANJI_DIGITS}十])`;
 
 export function parseNumber(text: string): number {

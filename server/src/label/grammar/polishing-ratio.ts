@@ -51,6 +51,9 @@ const FORMS = [
     parseBareRatio,
   ),
   defineForm('^\\W?([3-8]\\d)\\s?%$', 0.6, parseBareRatio),
+  defineForm('^([三四五六七八]十[一二三四五六七八九]?)$', 0.5, parseBareRatio),
+  // A blurred % is read as 96 or 9.
+  defineForm(`(?<=${HEADING}${HEADING_SUFFIX})([2-9]\\d)(?=96?$)`, 0.6, parseBareRatio),
 ];
 const RICE_USE_FORM = defineForm(
   `(?<=(?:麹|掛)米?[^\\d%]{0,8})(${NUMBER})(?=\\s?%)`,
@@ -66,5 +69,7 @@ export function findPolishingRatios(text: string): Finding<number>[] {
 }
 
 export function isRatioAllowed(ratio: number, grade: Grade | null): boolean {
+  // Only a few daiginjo are polished further, so a lower number has usually lost a digit.
+  if (ratio < MIN_BARE_RATIO) return grade?.endsWith('daiginjo') ?? false;
   return ratio <= ((grade && MAX_RATIO_BY_GRADE[grade]) ?? 100);
 }

@@ -13,9 +13,9 @@ import { toMatchKey } from '../ocr/glyphs';
 import type { TextLine } from '../text-line';
 import type { CatalogIndex, CatalogSake } from './catalog-index';
 
+export type Maker = Pick<LabelIdentity, 'brewery' | 'prefectureCode'>;
 /** An indexed brand, or one known only from the label. */
-export type LabelBrand = Pick<BrandInput, 'name' | 'kana' | 'romaji' | 'hangul'> &
-  Pick<LabelIdentity, 'brewery' | 'prefectureCode'>;
+export type LabelBrand = Pick<BrandInput, 'name' | 'kana' | 'romaji' | 'hangul'> & Maker;
 
 /** Returns the words that set a bottle apart within its brand and grade, such as 萬寿 or 45. */
 function listProductWords(sake: CatalogSake, brand: LabelBrand): string[] {

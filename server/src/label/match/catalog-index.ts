@@ -1,7 +1,8 @@
 import { normalizeBrewery, type BrandInput } from '@kikicho/domain';
-import { BREWERY_SUFFIX } from '../grammar/brewery';
+import { groupBy } from '../collections';
 import type { ReaderCatalog } from '../label-reader';
 import { toMatchKey } from '../ocr/glyphs';
+import { buildInformationModel } from './information';
 import { buildLexicon, type Lexicon } from './lexicon';
 
 export type CatalogSake = ReaderCatalog['sake'][number];
@@ -9,10 +10,8 @@ export type CatalogSake = ReaderCatalog['sake'][number];
 /** A way in which a label can refer to a brand. */
 export interface BrandSpelling {
   brand: BrandInput;
-  kind: 'name' | 'alias' | 'kana' | 'romaji' | 'brewery';
+  kind: 'name' | 'kana' | 'romaji' | 'brewery';
   spelling: string;
-  /** The end of `spelling` that many breweries share, such as 酒造. */
-  genericSuffix: string;
 }
 
 export interface CatalogIndex {
@@ -20,38 +19,30 @@ export interface CatalogIndex {
   listSakeOfBrewery(brewery: string): CatalogSake[];
 }
 
-const GENERIC_SUFFIX_PATTERN = new RegExp(
-  `${BREWERY_SUFFIX}$|\\b(?:sake|shuzo|jozo|brew|honten|shoten).*`,
-  'i',
-);
-
 function listSpellings(brand: BrandInput): BrandSpelling[] {
   const spellings: [BrandSpelling['kind'], string][] = [
     ['name', brand.name],
     ['kana', brand.kana],
     ['romaji', brand.romaji],
-    ...brand.aliases.map((alias): ['alias', string] => ['alias', alias]),
+    ...brand.aliases.map((alias): ['name', string] => ['name', alias]),
     ['brewery', normalizeBrewery(brand.brewery)],
     ['brewery', brand.breweryRomaji],
   ];
   const keys = spellings.map(([, spelling]) => toMatchKey(spelling));
   return spellings
     .filter(([, spelling], index) => spelling && keys.indexOf(toMatchKey(spelling)) === index)
-    .map(([kind, spelling]) => {
-      const suffixMatch = kind === 'brewery' ? GENERIC_SUFFIX_PATTERN.exec(spelling) : null;
-      return { brand, kind, spelling, genericSuffix: suffixMatch?.[0] ?? '' };
-    });
+    .map(([kind, spelling]) => ({ brand, kind, spelling }));
 }
 
 export function buildCatalogIndex({ brands, sake }: ReaderCatalog): CatalogIndex {
-  const sakeByBrewery = new Map<string, CatalogSake[]>();
-  for (const bottle of sake) {
-    const key = normalizeBrewery(bottle.brewery);
-    if (!sakeByBrewery.has(key)) sakeByBrewery.set(key, []);
-    sakeByBrewery.get(key)?.push(bottle);
-  }
+  const sakeByBrewery = groupBy(sake, ({ brewery }) => normalizeBrewery(brewery));
+  const spellings = brands.flatMap(listSpellings);
+  const keys = spellings.map(({ spelling }) => toMatchKey(spelling));
   return {
-    findBrandSpellings: buildLexicon(brands.flatMap(listSpellings)),
+    findBrandSpellings: buildLexicon(spellings, {
+      getInformation: buildInformationModel(keys),
+      getMinEvidence: (maxEvidence) => Math.max(2, 0.25 * maxEvidence),
+    }),
     listSakeOfBrewery: (brewery) => sakeByBrewery.get(normalizeBrewery(brewery)) ?? [],
   };
 }

@@ -1,9 +1,7 @@
-import { toMatchKey, type Glyph } from '../ocr/glyphs';
-import { alignWord, type Alignment, type WordCharacter } from './align-word';
-
-export interface LexiconEntry {
-  spelling: string;
-}
+import { groupBy, memoizeByIdentity } from '../collections';
+import { isVisible, toMatchKey, type Glyph } from '../ocr/glyphs';
+import { WordAligner, type Alignment } from './align-word';
+import { getIndependentInformation, type InformationModel } from './information';
 
 export interface Match<Entry> extends Alignment {
   entry: Entry;
@@ -11,87 +9,60 @@ export interface Match<Entry> extends Alignment {
   maxEvidence: number;
 }
 
-/** Returns the best alignment of each entry that has some support in `glyphs`. */
+export interface LexiconOptions {
+  getMinEvidence(maxEvidence: number): number;
+  getInformation?: InformationModel;
+}
+
+/** Returns the best alignment of each entry that reaches its minimum evidence in `glyphs`. */
 export type Lexicon<Entry> = (glyphs: Glyph[]) => Match<Entry>[];
 
-const MIN_EVIDENCE = 3;
-const LATIN_INFORMATION = 1.9;
-const KANA_INFORMATION = 3.2;
-const KANJI_INFORMATION = 6.5;
-// These are frequent on labels, and the simple ones are also what artwork gets read as.
-const COMMON_KANJI = new Set(
-  '一三十人大小山川上下中日月本生米酒田水天古正名白金純吟醸造特別製年度分原料国産県株式会社有限合精歩蔵',
-);
-const COMMON_KANJI_INFORMATION = 4.8;
+const SEED_PATTERN = /(?=(\p{sc=Han}|\p{sc=Hiragana}{2}|[a-z\d]{3}))/gu;
 
-/** Returns how unlikely `character` is to appear by chance, in nats. */
-function getInformation(character: string): number {
-  if (character < '\u3005') return LATIN_INFORMATION;
-  if (character < '\u3400') return KANA_INFORMATION;
-  return COMMON_KANJI.has(character) ? COMMON_KANJI_INFORMATION : KANJI_INFORMATION;
+/** A word is aligned only with lines that share a seed with it: a kanji, two kana or three letters. */
+function listSeeds(key: string): string[] {
+  return Array.from(key.matchAll(SEED_PATTERN), ([, seed = '']) => seed);
 }
 
-export function getMaxEvidence(spelling: string): number {
-  return [...toMatchKey(spelling)].reduce((sum, key) => sum + getInformation(key), 0);
-}
+export function buildLexicon<Entry extends { spelling: string }>(
+  entries: Entry[],
+  { getMinEvidence, getInformation = getIndependentInformation }: LexiconOptions,
+): Lexicon<Entry> {
+  const words = entries.map((entry) => {
+    const key = toMatchKey(entry.spelling);
+    const characters = getInformation(key).map((information, index) => ({
+      key: key.charAt(index),
+      information,
+    }));
+    const maxEvidence = characters.reduce((sum, { information }) => sum + information, 0);
+    return { entry, key, characters, maxEvidence, minEvidence: getMinEvidence(maxEvidence) };
+  });
+  const postings = words.flatMap((word) => listSeeds(word.key).map((seed) => ({ seed, word })));
+  const postingsBySeed = groupBy(postings, ({ seed }) => seed);
 
-function buildWord<Entry extends LexiconEntry>(entry: Entry) {
-  const characters: WordCharacter[] = [...toMatchKey(entry.spelling)].map((key) => ({
-    key,
-    information: getInformation(key),
-  }));
-  return { entry, characters, maxEvidence: getMaxEvidence(entry.spelling) };
-}
+  function findMatches(glyphs: Glyph[]): Match<Entry>[] {
+    const likeliestKey = glyphs
+      .filter(isVisible)
+      .map(({ likelyKeys }) => likelyKeys[0])
+      .join('');
+    const seeds = new Set([
+      ...listSeeds(likeliestKey),
+      ...glyphs.flatMap((glyph) => glyph.likelyKeys),
+    ]);
+    const seededWords = new Set<(typeof words)[number]>();
+    for (const seed of seeds)
+      postingsBySeed.get(seed)?.forEach(({ word }) => seededWords.add(word));
 
-/** A word is aligned only with lines that contain one of its kanji or its runs of kana or letters. */
-function listSeeds(alternativesByPosition: string[][]): Set<string> {
-  const seeds = new Set<string>();
-  let prefixes: { text: string; information: number }[] = [];
-  for (const alternatives of alternativesByPosition) {
-    const extendable = [{ text: '', information: 0 }, ...prefixes];
-    prefixes = [];
-    for (const key of alternatives) {
-      const keyInformation = getInformation(key);
-      if (keyInformation >= COMMON_KANJI_INFORMATION) {
-        seeds.add(key);
-        continue;
-      }
-      for (const prefix of extendable) {
-        const run = { text: prefix.text + key, information: prefix.information + keyInformation };
-        if (run.information >= COMMON_KANJI_INFORMATION) seeds.add(run.text);
-        else prefixes.push(run);
-      }
+    const aligner = new WordAligner(glyphs);
+    const matches: Match<Entry>[] = [];
+    for (const { entry, characters, maxEvidence, minEvidence } of seededWords) {
+      if (aligner.estimateEvidence(characters) < minEvidence) continue;
+      const { start, end, evidence } = aligner.alignWord(characters);
+      if (evidence >= minEvidence) matches.push({ start, end, evidence, entry, maxEvidence });
     }
-  }
-  return seeds;
-}
-
-function listLikelyKeys(glyph: Glyph): string[] {
-  return [...glyph.probabilities].flatMap(([key, probability]) =>
-    key && probability > 0.02 ? [key] : [],
-  );
-}
-
-export function buildLexicon<Entry extends LexiconEntry>(entries: Entry[]): Lexicon<Entry> {
-  const words = entries.map(buildWord);
-  const wordsBySeed = new Map<string, typeof words>();
-  for (const word of words) {
-    for (const seed of listSeeds(word.characters.map(({ key }) => [key]))) {
-      if (!wordsBySeed.has(seed)) wordsBySeed.set(seed, []);
-      wordsBySeed.get(seed)?.push(word);
-    }
+    return matches;
   }
 
-  return (glyphs) => {
-    const likelyGlyphs = glyphs.filter((glyph) => glyph.blankProbability < 0.8);
-    const seeds = listSeeds(likelyGlyphs.map(listLikelyKeys).filter((keys) => keys.length > 0));
-    const seededWords = new Set([...seeds].flatMap((seed) => wordsBySeed.get(seed) ?? []));
-    return [...seededWords]
-      .map(({ entry, characters, maxEvidence }) => ({
-        ...alignWord(characters, glyphs),
-        entry,
-        maxEvidence,
-      }))
-      .filter(({ evidence }) => evidence >= MIN_EVIDENCE);
-  };
+  // Every pass over a photo interprets the lines of the earlier passes again.
+  return memoizeByIdentity(findMatches);
 }

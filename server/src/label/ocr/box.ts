@@ -11,6 +11,8 @@ export interface Box extends Point {
   thickness: number;
   /** The reading direction in radians: 0 is left to right, π/2 is top to bottom. */
   angle: number;
+  /** How far across the line its ends lie from its middle, when it is curved. */
+  bend?: number;
 }
 
 export const QUARTER_TURN = Math.PI / 2;
@@ -64,10 +66,19 @@ export function enclosePoints(points: Point[], angle: number): Box {
   return { ...center, length: maxAlong - minAlong, thickness: maxAcross - minAcross, angle };
 }
 
+export function encloseBoxes(boxes: Box[], angle: number): Box {
+  return enclosePoints(boxes.flatMap(getCorners), angle);
+}
+
 /** Returns the same rectangle, read along its other axis: rightwards or downwards. */
 export function transposeBox(box: Box): Box {
   const angle = box.angle + (isVertical(box) ? -QUARTER_TURN : QUARTER_TURN);
-  return { ...box, length: box.thickness, thickness: box.length, angle };
+  return { ...box, length: box.thickness, thickness: box.length, angle, bend: 0 };
+}
+
+/** Returns the same rectangle, read from its other end. */
+export function reverseBox(box: Box): Box {
+  return { ...box, angle: box.angle + Math.PI, bend: -(box.bend ?? 0) };
 }
 
 export function padBox(box: Box, padding: number): Box {
@@ -76,7 +87,7 @@ export function padBox(box: Box, padding: number): Box {
 
 /** Returns the fraction of `inner` that lies within `outer`. Exact when their edges are parallel. */
 export function getCoveredFraction(inner: Box, outer: Box): number {
-  const aligned = enclosePoints(getCorners(inner), outer.angle);
+  const aligned = encloseBoxes([inner], outer.angle);
   const { along, across } = toBoxOffset(outer, aligned);
   const getOverlap = (offset: number, innerSize: number, outerSize: number) =>
     Math.max(0, Math.min(innerSize, outerSize, (innerSize + outerSize) / 2 - Math.abs(offset)));

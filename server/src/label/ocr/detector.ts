@@ -1,5 +1,5 @@
-import { enclosePoints, getArea, padBox, toPhotoPoint, transposeBox } from './box';
-import type { Box, Point } from './box';
+import { getArea, toPhotoPoint, type Box } from './box';
+import { extractBoxes } from './extract-boxes';
 import { loadModel } from './onnx-model';
 import type { Photo } from './photo';
 import { sampleBox, type ModelInput } from './sample-box';
@@ -13,65 +13,6 @@ const CHANNEL_STATISTICS = [
   { mean: 0.456, deviation: 0.224 },
   { mean: 0.406, deviation: 0.225 },
 ];
-const TEXT_THRESHOLD = 0.2;
-const MIN_MEAN_PROBABILITY = 0.4;
-const MIN_PIXEL_COUNT = 12;
-// The detector marks a shrunken core of each line. This is the DB algorithm's unclip ratio.
-const UNCLIP_RATIO = 1.6;
-const MIN_LINE_ASPECT_RATIO = 1.3;
-// A rounded blob has no meaningful angle, so a rotated fit must be clearly tighter than upright.
-const MAX_ROTATED_AREA_RATIO = 0.87;
-const FIT_ANGLES = Array.from({ length: 90 }, (_, index) => ((index - 45) * Math.PI) / 180);
-
-/** Flood-fills the component at `seedIndex`, marking it in `visited`. */
-function traceComponent(map: Float32Array, width: number, seedIndex: number, visited: Uint8Array) {
-  const isText = (index: number) => (map[index] ?? 0) > TEXT_THRESHOLD;
-  const outline: Point[] = [];
-  const indexes = [seedIndex];
-  let probabilitySum = 0;
-  const visit = (index: number) => {
-    if (!isText(index) || visited[index]) return;
-    visited[index] = 1;
-    indexes.push(index);
-  };
-  visited[seedIndex] = 1;
-  for (const index of indexes) {
-    const x = index % width;
-    probabilitySum += map[index] ?? 0;
-    if (x > 0) visit(index - 1);
-    if (x < width - 1) visit(index + 1);
-    visit(index - width);
-    visit(index + width);
-    const isInterior = x > 0 && x < width - 1 && isText(index - 1) && isText(index + 1);
-    if (!isInterior) outline.push({ x: x + 0.5, y: Math.floor(index / width) + 0.5 });
-  }
-  return { outline, pixelCount: indexes.length, meanProbability: probabilitySum / indexes.length };
-}
-
-function fitBox(outline: Point[]): Box {
-  const fitAtAngle = (angle: number) => padBox(enclosePoints(outline, angle), 0.5);
-  const upright = fitAtAngle(0);
-  const tightest = FIT_ANGLES.map(fitAtAngle).reduce((best, box) =>
-    getArea(box) < getArea(best) ? box : best,
-  );
-  const fit = getArea(tightest) < MAX_ROTATED_AREA_RATIO * getArea(upright) ? tightest : upright;
-  const core = fit.thickness > MIN_LINE_ASPECT_RATIO * fit.length ? transposeBox(fit) : fit;
-  return padBox(core, (UNCLIP_RATIO * getArea(core)) / (2 * (core.length + core.thickness)));
-}
-
-/** Converts the detector's text probability map to boxes in the map's coordinates. */
-export function extractBoxes(map: Float32Array, width: number): Box[] {
-  const visited = new Uint8Array(map.length);
-  const boxes: Box[] = [];
-  for (let index = 0; index < map.length; index++) {
-    if (visited[index] || (map[index] ?? 0) <= TEXT_THRESHOLD) continue;
-    const { outline, pixelCount, meanProbability } = traceComponent(map, width, index, visited);
-    if (pixelCount >= MIN_PIXEL_COUNT && meanProbability >= MIN_MEAN_PROBABILITY) {
-      boxes.push(fitBox(outline));
-    }
-  }
-  return boxes;
-}
 
 /** The detector was trained on inputs standardized with ImageNet's channel statistics. */
 function standardizeInput(input: ModelInput): ModelInput {
@@ -100,6 +41,7 @@ export async function loadDetector(modelPath: string): Promise<DetectText> {
       length: box.length * pixelSize,
       thickness: box.thickness * pixelSize,
       angle: box.angle + region.angle,
+      bend: (box.bend ?? 0) * pixelSize,
     }));
   };
 }

@@ -8,6 +8,8 @@ export interface Glyph {
   confidence: number;
   /** Keyed by `toMatchKey`, so punctuation has the empty key. */
   probabilities: Map<string, number>;
+  /** The keys worth looking up in a lexicon, most likely first. */
+  likelyKeys: string[];
   /** The probability that there is no character here. */
   blankProbability: number;
   /** From 0 at the start of the line to 1 at its end. */
@@ -15,10 +17,11 @@ export interface Glyph {
 }
 
 const MIN_CHARACTER_PROBABILITY = 0.0002;
+const MIN_LIKELY_PROBABILITY = 0.02;
 const MAX_BLANK_PROBABILITY = 0.97;
 // Characters that are written alike, or that brand names use interchangeably.
 const EQUIVALENT_CHARACTERS: Record<string, string> = Object.fromEntries(
-  '乃の 之の ー一 力か 二に 口ろ 八は 工え 夕た 卜と っつ ゃや ゅゆ ょよ ゖけ'
+  '乃の 之の ー一 力か 二に 口ろ 八は 工え 夕た 卜と っつ ゃや ゅゆ ょよ ゖけ 衞衛 邉辺 邊辺'
     .split(' ')
     .map((pair) => [pair.charAt(0), pair.charAt(1)]),
 );
@@ -70,7 +73,11 @@ export function createGlyphDecoder(characters: string[]) {
       if (probability > best.probability) best = { text, key, probability };
     }
     const confidence = probabilities.get(best.key) ?? 0;
-    return { text: best.text, confidence, probabilities, blankProbability, position };
+    const likelyKeys = [...probabilities]
+      .filter(([, probability]) => probability > MIN_LIKELY_PROBABILITY)
+      .sort(([, first], [, second]) => second - first)
+      .map(([key]) => key);
+    return { text: best.text, confidence, probabilities, likelyKeys, blankProbability, position };
   }
 
   return function decodeGlyphs(frames: Float32Array, frameCount: number): Glyph[] {

@@ -11,11 +11,10 @@ const THREAD_COUNT = 2;
 export async function loadModel(path: string): Promise<RunModel> {
   const session = await InferenceSession.create(path, {
     intraOpNumThreads: THREAD_COUNT,
-    // Input shapes vary, so the arena and per-shape memory plans would only grow.
-    enableCpuMemArena: false,
+    // Input shapes vary, so memory plans cached by shape would only accumulate.
     enableMemPattern: false,
-    // Idle threads must not spin on the cores that the API uses.
-    extra: { session: { intra_op: { allow_spinning: '0' } } },
+    // Threads must not keep spinning between runs on the cores that the API uses.
+    extra: { session: { force_spinning_stop: '1' } },
   });
   const [inputName = ''] = session.inputNames;
   return async ({ values, width, height }) => {
