@@ -111,6 +111,11 @@ describe('stock', () => {
     expect((await curator.getPage('/backoffice/stock')).text).toContain('In stock 1 Retired 0');
   });
 
+  it("leaves a retired shop's stock out of the list", async () => {
+    await curator.postForm(`${(await addStock()).shop.path}/retire`);
+    expect((await curator.getPage('/backoffice/stock')).text).toContain('In stock 0');
+  });
+
   it.each([
     ['dassai+ホール', 1],
     ['dassai+月しずく', 0],
@@ -124,7 +129,7 @@ describe('stock', () => {
     const { shop } = await addStock();
     await createRecord('sake', { name_en: 'Aramasa', brewery: '新政酒造' });
     expect((await curator.getPage(`${shop.path}/stock`)).text).toMatch(
-      /Dassai 旭酒造 2026-06-15 Seen today Aramasa 新政酒造 Add/,
+      /Dassai 旭酒造 2026-06-15 Retire Seen today Aramasa 新政酒造 Add/,
     );
   });
 });

@@ -13,6 +13,7 @@
   --caution: #8a5a00;
   --danger: #a8352f;
   --gutter: max(24px, (100% - 1200px) / 2);
+  --sans: system-ui, 'Noto Sans CJK JP', 'Hiragino Sans', 'Yu Gothic UI', sans-serif;
   --serif:
     'Source Serif 4', Charter, Cambria, 'Noto Serif JP', 'Noto Serif CJK JP',
     'Hiragino Mincho ProN', 'Yu Mincho', serif;
@@ -25,9 +26,7 @@
 body {
   background: var(--page);
   color: var(--text);
-  font:
-    15px/1.5 system-ui,
-    sans-serif;
+  font: 15px/1.5 var(--sans);
   overflow-wrap: break-word;
 }
 main {
@@ -113,6 +112,9 @@ small {
   grid-template-columns: minmax(0, 1fr) auto;
   align-items: end;
   gap: 24px;
+}
+.heading p {
+  margin-top: 4px;
 }
 .back-link {
   text-decoration: none;

@@ -46,6 +46,9 @@ textarea {
   color: inherit;
   font: inherit;
 }
+:is(input, select, textarea):focus-visible {
+  outline-offset: 0;
+}
 ::placeholder {
   color: var(--muted);
 }
@@ -121,7 +124,9 @@ legend {
 
 .columns {
   display: grid;
-  grid-template-columns: minmax(0, 1fr) 300px;
+  grid-template-columns: minmax(0, 1fr);
+  grid-auto-columns: 300px;
+  grid-auto-flow: column;
   align-items: start;
   gap: 16px;
 }
@@ -140,7 +145,9 @@ legend {
   bottom: 0;
   display: flex;
   gap: 10px;
+  margin-top: 16px;
   padding: 14px 0;
+  border-top: 1px solid var(--rule);
   background: var(--page);
 }
 .save-bar .primary {

@@ -12,7 +12,7 @@
   gap: 10px;
 }
 .toolbar input {
-  width: 280px;
+  width: 260px;
 }
 .pagination span {
   margin-right: auto;
@@ -53,8 +53,14 @@ td {
   max-width: 420px;
   border-top: 1px solid var(--rule);
 }
+tbody tr:hover {
+  background: var(--panel);
+}
 th.name {
-  width: 36%;
+  width: 42%;
+}
+tr:has(.prose) th.name {
+  width: 28%;
 }
 th.prose {
   width: 44%;
@@ -101,8 +107,9 @@ del {
 }
 .badge {
   padding: 2px 10px;
+  border: 1px solid color-mix(in srgb, currentColor 35%, transparent);
   border-radius: 12px;
-  background: color-mix(in srgb, currentColor 9%, var(--input));
+  background: var(--input);
   font-size: 12px;
   font-weight: 600;
   white-space: nowrap;

@@ -8,7 +8,7 @@ import { addMilliseconds, HOUR_MS } from '../../time';
 import { getCookieOptions } from '../http/cookies';
 import { buildUrl } from '../urls';
 
-export const SESSION_COOKIE = 'kikicho_session';
+const SESSION_COOKIE = 'kikicho_session';
 export const SESSION_LIFETIME_MS = 12 * HOUR_MS;
 
 interface Account {

@@ -3,7 +3,7 @@ import { CATALOG_SAKE_COLUMNS } from '../../catalog/queries';
 import type { Badge, ListDefinition } from '../lists/list-definition';
 import { buildStatusFilters, PREFECTURE_COLUMN, RETIRED_BADGE } from '../lists/list-parts';
 import { buildUrl } from '../urls';
-import { describePolishing, getSakeName } from './sake-text';
+import { describePolishing, getSakeName, getSecondarySakeName } from './sake-text';
 
 /** Sorts by the name that `getSakeName` shows. */
 export const SAKE_ORDER = `lower(coalesce(
@@ -26,7 +26,7 @@ export const SAKE_LIST: ListDefinition<Sake> = {
   path: '/sake',
   title: 'Sake',
   summary: 'A sake is eligible for picks and the daily pick once it has a photo and a description.',
-  searchHint: 'Name, brewery, grade or barcode',
+  searchHint: 'Name, brewery or barcode',
   links: [
     { label: 'Import CSV', url: buildUrl('/sake/import') },
     { label: 'New sake', url: buildUrl('/sake/new') },
@@ -65,7 +65,7 @@ export const SAKE_LIST: ListDefinition<Sake> = {
       style: 'name',
       buildCell: (sake) => ({
         text: getSakeName(sake),
-        detail: [sake.name.ja, sake.name.ko].find((name) => name && name !== getSakeName(sake)),
+        detail: getSecondarySakeName(sake),
         path: `/sake/${sake.id}`,
         photoUrl: sake.photoUrl,
       }),

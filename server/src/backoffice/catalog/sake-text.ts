@@ -5,6 +5,10 @@ export function getSakeName({ name }: Pick<Sake, 'name'>): string {
   return localizeText(name, 'en');
 }
 
+export function getSecondarySakeName(sake: Pick<Sake, 'name'>): string | undefined {
+  return [sake.name.ja, sake.name.ko].find((name) => name && name !== getSakeName(sake));
+}
+
 export function describePolishing({ polishingRatio }: Pick<Sake, 'polishingRatio'>): string {
   return polishingRatio === null ? '' : `Polished to ${polishingRatio}%`;
 }

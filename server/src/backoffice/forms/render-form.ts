@@ -19,6 +19,8 @@ function describeRecord<Input, Stored extends Entry<Input>>(
   returnTo: string | undefined,
 ) {
   const recordPath = `/${editor.section}/${record.id}`;
+  // Retiring returns to this form, where Restore undoes it.
+  const query = { returnTo: buildUrl(recordPath, { returnTo }) };
   return {
     title: editor.getName(record),
     badges: record.retired ? [RETIRED_BADGE] : editor.getBadges?.(record),
@@ -26,8 +28,8 @@ function describeRecord<Input, Stored extends Entry<Input>>(
     photoUrl: editor.getPhotoUrl?.(record),
     values: buildFormValues(editor, record),
     statusAction: record.retired
-      ? { label: 'Restore', url: buildUrl(`${recordPath}/restore`, { returnTo }) }
-      : { label: 'Retire', url: buildUrl(`${recordPath}/retire`, { returnTo }), tone: 'danger' },
+      ? { label: 'Restore', url: buildUrl(`${recordPath}/restore`, query) }
+      : { label: 'Retire', url: buildUrl(`${recordPath}/retire`, query), tone: 'danger' },
   };
 }
 

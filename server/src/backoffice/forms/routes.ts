@@ -5,7 +5,7 @@ import { redirectWithNotice } from '../http/pages';
 import { buildUrl, getReturnUrl } from '../urls';
 import { type Editor, type Entry, requireRecord } from './editor';
 import { renderForm } from './render-form';
-import { saveForm, updateRecord } from './save-form';
+import { saveForm, setRetired } from './save-form';
 
 export interface RecordRoute {
   Params: { id: string };
@@ -62,8 +62,8 @@ export function addEditRoutes<Input, Stored extends Entry<Input>>(
 
   for (const { action, retired, noticePrefix } of STATUS_ACTIONS) {
     scope.post<RecordRoute>(`${path}/:id/${action}`, async (request, reply) => {
-      const record = await updateRecord(pool, editor, request.params.id, { retired });
-      const url = buildUrl(`${path}/${record.id}`, { returnTo: getReturnUrl(request) });
+      const record = await setRetired(pool, editor, request.params.id, retired);
+      const url = getReturnUrl(request) ?? buildUrl(`${path}/${record.id}`);
       return redirectWithNotice(reply, url, `${noticePrefix} ${editor.getName(record)}.`);
     });
   }

@@ -52,16 +52,15 @@ export async function saveForm<Input, Stored extends Entry<Input>>(
   });
 }
 
-/** Saves `changes` over the stored record, and returns the record as it was before. */
-export function updateRecord<Input, Stored extends Entry<Input>>(
+export function setRetired<Input, Stored extends Entry<Input>>(
   pool: pg.Pool,
   editor: Editor<Input, Stored>,
   id: string,
-  changes: { retired: boolean } | Partial<Entry<Input>>,
+  retired: boolean,
 ): Promise<Stored> {
   return runCatalogTransaction(pool, async (transaction) => {
-    const record = await requireRecord(transaction, editor, id);
-    await editor.saveRecord(transaction, { ...record, ...changes });
+    const record = { ...(await requireRecord(transaction, editor, id)), retired };
+    await editor.saveRecord(transaction, record);
     return record;
   });
 }

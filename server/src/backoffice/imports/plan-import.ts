@@ -103,10 +103,12 @@ export function planImport<Input>(
   // Matched entries are left out, so that one file can move a barcode from one sake to another.
   const unmatchedEntries = storedEntries.filter(({ id }) => !rowNumbersById.has(id));
   const findDuplicateError = createDuplicateCheck(kind, unmatchedEntries);
-  for (const { rowNumber, entry } of rows) {
-    const error = findDuplicateError(entry);
-    if (error) errors.push({ rowNumber, ...error });
+  const validRows: PlannedRow<Input>[] = [];
+  for (const row of rows) {
+    const error = findDuplicateError(row.entry);
+    if (error) errors.push({ rowNumber: row.rowNumber, ...error });
+    else validRows.push(row);
   }
   errors.sort((a, b) => (a.rowNumber ?? 0) - (b.rowNumber ?? 0));
-  return { rows, errors, ignoredColumns: csv.ignoredColumns };
+  return { rows: validRows, errors, ignoredColumns: csv.ignoredColumns };
 }

@@ -5,6 +5,13 @@ export interface Badge {
   tone: 'success' | 'caution' | 'muted';
 }
 
+/** A button that posts to `path` and returns to the list. */
+export interface RowAction {
+  label: string;
+  path: string;
+  tone?: 'danger';
+}
+
 export interface Cell {
   text?: string;
   /** A second, smaller line. */
@@ -14,8 +21,7 @@ export interface Cell {
   /** Null draws an empty frame. */
   photoUrl?: string | null;
   badges?: Badge[];
-  /** Buttons that post to `path` and return to the list. */
-  actions?: { label: string; path: string; tone?: 'danger' }[];
+  actions?: RowAction[];
 }
 
 export interface ListColumn<Row> {

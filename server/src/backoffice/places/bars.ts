@@ -26,7 +26,7 @@ export const BAR_LIST: ListDefinition<Bar> = {
   path: '/bars',
   title: 'Bars',
   summary: 'The bars and izakayas in the app’s Bar Directory.',
-  searchHint: 'Name, address or rare bottle',
+  searchHint: 'Name, address or bottle',
   links: [NEW_BAR_LINK],
   source: {
     select: BAR_COLUMNS,

@@ -24,7 +24,7 @@ export const PLACE_FIELD_ROWS: Field[][] = [
       name: 'coordinates',
       label: 'Coordinates',
       isRequired: true,
-      hint: 'Latitude, then longitude, as copied from a maps app: 35.6812, 139.7671',
+      hint: 'As copied from a maps app: 35.6812, 139.7671',
     },
   ],
 ];

@@ -1,8 +1,8 @@
 import type { Place } from '@kikicho/domain';
 import { SAKE_LIST, SAKE_ORDER } from '../catalog/sake-list';
-import { getSakeName, getSakeSummary } from '../catalog/sake-text';
-import type { ListColumn, ListDefinition, ListFilter } from '../lists/list-definition';
-import { PREFECTURE_COLUMN, RETIRED_BADGE } from '../lists/list-parts';
+import { getSakeName, getSakeSummary, getSecondarySakeName } from '../catalog/sake-text';
+import type { ListColumn, ListDefinition, ListFilter, RowAction } from '../lists/list-definition';
+import { joinDetails, PREFECTURE_COLUMN, RETIRED_BADGE } from '../lists/list-parts';
 import { buildUrl } from '../urls';
 import { SHOP_LIST } from './shops';
 import { STOCK_COLUMNS, STOCK_ENTRIES, STOCK_TABLES, type StockRow } from './stock-queries';
@@ -13,7 +13,10 @@ type StockListRow = Omit<StockRow, 'lastSeen'> & { lastSeen: string | null };
 const SAKE_COLUMN: ListColumn<StockListRow> = {
   heading: 'Sake',
   style: 'name',
-  buildCell: (row) => ({ text: getSakeName(row), detail: getSakeSummary(row) }),
+  buildCell: (row) => ({
+    text: getSakeName(row),
+    detail: joinDetails([getSecondarySakeName(row), getSakeSummary(row)]),
+  }),
 };
 
 const LAST_SEEN_COLUMN: ListColumn<StockListRow> = {
@@ -24,12 +27,21 @@ const LAST_SEEN_COLUMN: ListColumn<StockListRow> = {
       : {},
 };
 
+function getStockActions({ id, shopId, sakeId, lastSeen, retired }: StockListRow): RowAction[] {
+  const seenTodayPath = `/shops/${shopId}/stock/${sakeId}`;
+  if (!lastSeen) return [{ label: 'Add', path: seenTodayPath }];
+  return [
+    retired
+      ? { label: 'Restore', path: `/stock/${id}/restore` }
+      : { label: 'Retire', path: `/stock/${id}/retire`, tone: 'danger' },
+    { label: 'Seen today', path: seenTodayPath },
+  ];
+}
+
 const ACTION_COLUMN: ListColumn<StockListRow> = {
   heading: 'Actions',
   style: 'actions',
-  buildCell: ({ shopId, sakeId, lastSeen }) => ({
-    actions: [{ label: lastSeen ? 'Seen today' : 'Add', path: `/shops/${shopId}/stock/${sakeId}` }],
-  }),
+  buildCell: (row) => ({ actions: getStockActions(row) }),
 };
 
 const STOCK_FILTERS: [ListFilter, ListFilter] = [
@@ -51,12 +63,12 @@ export const STOCK_LIST: ListDefinition<StockListRow> = {
   section: 'stock',
   path: '/stock',
   title: 'Stock',
-  summary: 'What “Where to buy” shows, oldest first. Select a date to change or retire its entry.',
+  summary: 'What “Where to buy” shows, oldest first. Select a date to change it.',
   searchHint: 'Sake or shop',
   links: [{ label: 'Add stock', url: buildUrl('/stock/new') }],
   source: {
     select: STOCK_COLUMNS,
-    from: STOCK_TABLES,
+    from: `${STOCK_TABLES} AND NOT shops.retired`,
     orderBy: 'last_seen, shops.id, catalog_sake.id',
     searchTextColumn: 'search_text',
     plainTextColumns: ['shops.name'],
@@ -103,7 +115,7 @@ export function buildShopStockList(shop: Place): ListDefinition<StockListRow> {
     section: 'stock',
     path: `/shops/${shop.id}/stock`,
     title: `Stock at ${shop.name}`,
-    summary: 'Add the sake on its shelves. Select a date to change or retire its entry.',
+    summary: 'Add the sake on its shelves. Select a date to change it.',
     searchHint: SAKE_LIST.searchHint,
     backLink: { label: shop.name, url: buildUrl(`/shops/${shop.id}`) },
     links: [],

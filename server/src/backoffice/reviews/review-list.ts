@@ -15,7 +15,7 @@ export const REVIEW_LIST: ListDefinition<ReviewRow> = {
   path: '/reviews',
   title: 'Reviews',
   summary: 'Reviews that readers have reported. A hidden review stays in its author’s own journal.',
-  searchHint: 'Author, sake or words in the note',
+  searchHint: 'Author, sake or note',
   links: [],
   source: {
     select: `reviews.id, display_name, rating, notes, reviews.created_at, hidden,

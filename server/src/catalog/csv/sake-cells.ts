@@ -42,9 +42,10 @@ const FORMATTED_NUMBER_PATTERN = /^(\d([.,]\d+)?E\+?\d+|\d+[.,]0+|\d{1,3}([.,]\d
 function describeBarcodeError(text: string): string {
   const barcode =
     parseListCell(text).find((item) => !isValidBarcode(normalizeBarcode(item))) ?? text;
+  const separatorHint = /\d{8}\D+\d{8}/.test(barcode) ? ' Separate several barcodes with |.' : '';
   return FORMATTED_NUMBER_PATTERN.test(barcode)
     ? `The spreadsheet turned this barcode into the number "${barcode}". Format the column as Text and enter the barcode again.`
-    : `"${barcode}" is not a barcode of 8, 12 or 13 digits with a correct check digit. Separate several barcodes with |.`;
+    : `"${barcode}" is not a barcode of 8, 12 or 13 digits with a correct check digit.${separatorHint}`;
 }
 
 function createAxisRule(axis: FlavorAxis): ColumnRule {
