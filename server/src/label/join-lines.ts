@@ -9,7 +9,7 @@ const MIN_LINE_PITCH = 0.5;
 const MAX_LINE_PITCH = 1.7;
 const MAX_SIZE_RATIO = 2.5;
 const MIN_CONFIDENCE = 0.3;
-const MAX_WRAPPED_TEXT_LENGTH = 9;
+const MAX_WRAPPED_TEXT_LENGTH = 11;
 const MAX_SUCCESSOR_COUNT = 3;
 
 function getReadingAngle(first: TextLine, second: TextLine): number {

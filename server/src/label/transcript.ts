@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { toMatchKey } from './ocr/glyphs';
+import { buildGlyph } from './ocr/glyphs';
 import { buildTextLine, type TextLine } from './text-line';
 
 export const transcriptSchema = z.object({
@@ -12,14 +12,7 @@ const BRAND_SIZE = 100;
 const SMALL_PRINT_SIZE = 20;
 
 function layOutRow(text: string, size: number, y: number): TextLine {
-  const glyphs = [...text].map((character, index) => ({
-    text: character,
-    probabilities: new Map([[toMatchKey(character), 1]]),
-    confidence: 1,
-    likelyKeys: [toMatchKey(character)],
-    blankProbability: 0,
-    position: (index + 0.5) / text.length,
-  }));
+  const glyphs = [...text.normalize('NFKC')].map((character) => buildGlyph([[character, 1]]));
   const box = { x: 0, y, length: size * text.length, thickness: size, angle: 0 };
   return buildTextLine(glyphs, box, 1);
 }

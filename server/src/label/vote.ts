@@ -7,6 +7,8 @@ export interface Vote<Value> {
   support: number;
 }
 
+const RIVAL_WEIGHT = 0.7;
+
 export function compareSupport(first: Vote<unknown>, second: Vote<unknown>): number {
   return second.support - first.support;
 }
@@ -47,7 +49,9 @@ export function rankFindings<Value>(
   );
 }
 
-/** Returns the best value if its support, less half of the runner-up's, reaches `minMargin`. */
+/** Returns the best value if its support, less most of the runner-up's, reaches `minMargin`. */
 export function selectWinner<Value>([best, rival]: Vote<Value>[], minMargin: number): Value | null {
-  return best && best.support - (rival?.support ?? 0) / 2 >= minMargin ? best.value : null;
+  return best && best.support - RIVAL_WEIGHT * (rival?.support ?? 0) >= minMargin
+    ? best.value
+    : null;
 }

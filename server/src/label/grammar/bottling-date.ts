@@ -40,7 +40,7 @@ function listForms(today: string, hasHeading: boolean): Form<string>[] {
   const parse = (year: string, month: string) => resolveDate(listYears(year), month, today);
   const weight = hasHeading ? 1 : 0.8;
   const unambiguousForms: Form<string>[] = [
-    { pattern: new RegExp(`(?<!\\d)(${DIGIT}{4})${SEPARATOR}${MONTH}`, 'gi'), weight, parse },
+    { pattern: new RegExp(`(?<!\\d-?)(${DIGIT}{4})${SEPARATOR}${MONTH}`, 'gi'), weight, parse },
     {
       pattern: /(?<!\d)(\d\d?)[./](20\d\d)(?!\d)/g,
       weight,

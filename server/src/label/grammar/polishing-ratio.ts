@@ -55,17 +55,18 @@ const FORMS = [
   // A blurred % is read as 96 or 9.
   defineForm(`(?<=${HEADING}${HEADING_SUFFIX})([2-9]\\d)(?=96?$)`, 0.6, parseBareRatio),
 ];
-const RICE_USE_FORM = defineForm(
-  `(?<=(?:麹|掛)米?[^\\d%]{0,8})(${NUMBER})(?=\\s?%)`,
+const HEADED_PERCENTAGE_FORM = defineForm(
+  `(?<=${HEADING}.{0,20})(${NUMBER})(?=\\s?%)`,
   1,
   parseBareRatio,
 );
 
 export function findPolishingRatios(text: string): Finding<number>[] {
-  const [larger, smaller] = findForms(text, [RICE_USE_FORM]).sort((a, b) => b.value - a.value);
-  // Without the heading, 麹米 and 掛米 percentages can be shares of the rice.
-  if (larger && smaller && new RegExp(HEADING).test(text)) return [larger];
-  return findForms(text, FORMS);
+  if (!/麹.*掛|掛.*麹/.test(text)) return findForms(text, FORMS);
+  // Of the ratios for 麹米 and 掛米, the larger decides the grade.
+  return findForms(text, [HEADED_PERCENTAGE_FORM])
+    .sort((first, second) => second.value - first.value)
+    .slice(0, 1);
 }
 
 export function isRatioAllowed(ratio: number, grade: Grade | null): boolean {

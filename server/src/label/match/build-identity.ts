@@ -26,6 +26,15 @@ function listProductWords(sake: CatalogSake, brand: LabelBrand): string[] {
     .filter(Boolean);
 }
 
+function isWordPrinted(word: string, polishingRatio: number | null, lines: TextLine[]): boolean {
+  if (word === String(polishingRatio)) return true;
+  // A number or one character occurs inside other text by chance.
+  const needsOwnLine = /^(?:\d+|.)$/.test(word);
+  return lines.some(({ text }) =>
+    needsOwnLine ? toMatchKey(text) === word : toMatchKey(text).includes(word),
+  );
+}
+
 function findCatalogSake(
   brand: LabelBrand,
   { grade, polishingRatio }: LabelDetails,
@@ -40,7 +49,7 @@ function findCatalogSake(
   const namedSake = compatibleSake.filter((sake) => {
     const words = listProductWords(sake, brand);
     if (words.length === 0) return grade !== null;
-    return words.every((word) => lines.some(({ text }) => toMatchKey(text).includes(word)));
+    return words.every((word) => isWordPrinted(word, polishingRatio, lines));
   });
   const matches = namedSake.length === 0 && grade && polishingRatio ? compatibleSake : namedSake;
   return matches.length === 1 ? matches[0] : undefined;

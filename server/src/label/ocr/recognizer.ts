@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import type { Box } from './box';
-import { createGlyphDecoder, type Glyph } from './glyphs';
+import { decodeGlyphs } from './decode-glyphs';
+import type { Glyph } from './glyphs';
 import { loadModel } from './onnx-model';
 import type { Photo } from './photo';
 import { sampleBox } from './sample-box';
@@ -18,13 +19,13 @@ export async function loadRecognizer(
 ): Promise<RecognizeText> {
   const runModel = await loadModel(modelPath);
   const characters = (await readFile(charactersPath, 'utf8')).replace(/\n$/, '').split('\n');
-  const decodeGlyphs = createGlyphDecoder(characters);
+  // Class 0 is the CTC blank. Stock PP-OCR models add a last class for the space.
+  const classes = ['', ...characters, ' '];
   return async (photo, box, stretch = 1) => {
     const idealWidth = (INPUT_HEIGHT * stretch * box.length) / box.thickness;
     const clampedWidth = Math.max(INPUT_HEIGHT, Math.min(MAX_INPUT_WIDTH, idealWidth));
     const width = Math.round(clampedWidth / FRAME_WIDTH) * FRAME_WIDTH;
     const { data, dims } = await runModel(sampleBox(photo, box, width, INPUT_HEIGHT));
-    const [, frameCount = 0] = dims;
-    return decodeGlyphs(data, frameCount);
+    return decodeGlyphs(data, classes.slice(0, dims.at(-1)));
   };
 }

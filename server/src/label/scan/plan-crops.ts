@@ -98,7 +98,7 @@ export function planHeadlineCrops(lines: TextLine[]): Crop[] {
   ];
 }
 
-/** Stretching separates doubled digits, and restores columns foreshortened at the bottle's edge. */
+/** Lengthens each crop to reach a clipped word, and undoes foreshortening at the bottle's edge. */
 export function planDetailCrops(lines: TextLine[]): Crop[] {
   const boxes = lines
     .filter(({ text }) => DETAIL_HINT_PATTERN.test(text))

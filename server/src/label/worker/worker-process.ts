@@ -5,6 +5,7 @@ import { LabelReaderError, type LabelResult, type ReaderCatalog } from '../label
 import type { ParentMessage, WorkerJob, WorkerMessage } from './messages';
 
 export interface WorkerProcess {
+  pid: number | undefined;
   /** Resolves once the models are loaded. */
   ready: Promise<unknown>;
   /** Runs one job at a time. */
@@ -43,6 +44,7 @@ export function spawnWorker(): WorkerProcess {
 
   const ready = receiveMessage();
   return {
+    pid: child.pid,
     ready,
     async runJob(job, catalog) {
       await ready;
