@@ -98,6 +98,7 @@ describe('errors', () => {
     ['an empty file', '', /^No header row/],
     ['a header alone', 'name_en,brewery\n', /^The file has no rows/],
     ['too many rows', `name_en,brewery\n${',\n'.repeat(100_000)}`, /more than 100,000 rows/],
+    ['an oversized row', `name_en,brewery\n${','.repeat(200_000)}`, /^Row 2: This row is too long/],
     ['a missing column', 'name_en,abv\nA,15', /^Row 1: .* named brewery/],
     ['a repeated column', 'name_en,brewery,Brewery\nA,X,Y', /^Row 1: .* more than one .* brewery/],
     ['an unclosed quote', 'name_en,brewery\n\n"A,X\nB,"Y"\n', /^Row 3: A quotation mark/],

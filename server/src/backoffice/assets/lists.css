@@ -60,7 +60,7 @@ th.name {
   width: 42%;
 }
 tr:has(.prose) th.name {
-  width: 28%;
+  width: 34%;
 }
 th.prose {
   width: 44%;

@@ -1,5 +1,6 @@
 import { normalizeText } from '@kikicho/domain';
 import { UnreadableCsvError } from './csv-error';
+import { MAX_ROW_LENGTH } from './read-records';
 
 export interface TableFormat<Column extends string> {
   columns: Column[];
@@ -34,7 +35,7 @@ function isHeaderRecord(record: string[], columns: string[]): boolean {
 
 /** Returns the delimiter between the column names. Data cells can hold any of the others. */
 export function findDelimiter(text: string, columns: string[]): string {
-  const leadingLines = text.split(/\r\n?|\n/, MAX_HEADER_ROW_NUMBER);
+  const leadingLines = text.slice(0, MAX_ROW_LENGTH).split(/\r\n?|\n/, MAX_HEADER_ROW_NUMBER);
   return (
     DELIMITERS.find((delimiter) =>
       leadingLines.some((line) => isHeaderRecord(line.split(delimiter), columns)),

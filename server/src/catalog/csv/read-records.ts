@@ -9,11 +9,15 @@ const ENCODING_ERRORS: Record<CsvEncoding, string> = {
   shift_jis: 'The file is not in the Shift_JIS encoding. Save it as "CSV UTF-8" and choose UTF-8.',
 };
 
-// Bounds memory use: 20 MB of short lines would be millions of records.
+// These bound memory use: a 20 MB file could otherwise hold millions of rows or columns.
 const MAX_ROW_COUNT = 100_000;
+const MAX_COLUMN_COUNT = 16_384;
+export const MAX_ROW_LENGTH = 100_000;
 
 // Empty lines stay in the result, so that a record's index gives its spreadsheet row.
 const PARSE_OPTIONS: Options = {
+  ignore_last_delimiters: MAX_COLUMN_COUNT,
+  max_record_size: MAX_ROW_LENGTH,
   record_delimiter: ['\r\n', '\n', '\r'],
   relax_column_count: true,
   to: MAX_ROW_COUNT + 1,
@@ -39,7 +43,9 @@ export function parseRecords(text: string, delimiter: string): string[][] {
   } catch (error) {
     if (!(error instanceof CsvSyntaxError)) throw error;
     throw new UnreadableCsvError(
-      'A quotation mark (") is unclosed or misplaced. Enclose the whole cell in quotation marks and double any inside it, or save the file again from a spreadsheet.',
+      error.code === 'CSV_MAX_RECORD_SIZE'
+        ? 'This row is too long. Check that the file is a CSV file and that every quotation mark (") is closed.'
+        : 'A quotation mark (") is unclosed or misplaced. Enclose the whole cell in quotation marks and double any inside it, or save the file again from a spreadsheet.',
       Number(error.records) + 1,
     );
   }
