@@ -1,0 +1,1 @@
+"""Renders synthetic text lines that resemble crops of sake labels."""
