@@ -21,8 +21,7 @@ from synthesis.lines import LineRenderer
 
 STEPS_PER_POOL = 3
 WARMUP_POOL_COUNT = 10
-REPORT_INTERVAL = 20
-CHECKPOINT_INTERVAL = 100
+CHECKPOINT_INTERVAL = 20
 
 
 def parse_arguments() -> argparse.Namespace:
@@ -96,12 +95,11 @@ def main() -> None:
             interval_loss += accumulate_gradients(network, teacher, step_batches, arguments)
             optimizer.apply_gradients(learning_rate)
         line_count = pool_number * LINES_PER_POOL
-        if pool_number % REPORT_INTERVAL == 0:
-            mean_loss = interval_loss / (REPORT_INTERVAL * LINES_PER_POOL)
+        if pool_number % CHECKPOINT_INTERVAL == 0:
+            mean_loss = interval_loss / (CHECKPOINT_INTERVAL * LINES_PER_POOL)
             elapsed = time.monotonic() - start_time
             print(f"{line_count} lines, CTC loss {mean_loss:.2f}, {elapsed:.0f} s", flush=True)
             interval_loss = 0.0
-        if pool_number % CHECKPOINT_INTERVAL == 0:
             save_checkpoint(arguments.output_directory / f"{line_count}.pt", network, characters)
     save_checkpoint(arguments.output_directory / "final.pt", network, characters)
 
