@@ -11,7 +11,8 @@ BRANDS_PATH = REPOSITORY_DIRECTORY / "server" / "data" / "brands.csv"
 MODEL_DIRECTORY = REPOSITORY_DIRECTORY / "server" / "models"
 
 STOCK_DIRECTORY = REPOSITORY_DIRECTORY / "node_modules" / "@gutenye" / "ocr-models" / "assets"
-STOCK_MODEL_PATH = STOCK_DIRECTORY / "ch_PP-OCRv4_rec_infer.onnx"
+STOCK_DETECTOR_PATH = STOCK_DIRECTORY / "ch_PP-OCRv4_det_infer.onnx"
+STOCK_RECOGNIZER_PATH = STOCK_DIRECTORY / "ch_PP-OCRv4_rec_infer.onnx"
 STOCK_CHARACTERS_PATH = STOCK_DIRECTORY / "ppocr_keys_v1.txt"
 
 IPADIC_DIRECTORY = Path("/usr/share/mecab/dic/ipadic")

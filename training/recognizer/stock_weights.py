@@ -5,7 +5,7 @@ import torch
 from onnx import numpy_helper
 from torch import Tensor
 
-from paths import STOCK_MODEL_PATH
+from paths import STOCK_RECOGNIZER_PATH
 from recognizer.network import BLOCK_SHAPES
 
 BATCH_NORM_EPSILON = 1e-5
@@ -31,7 +31,7 @@ StateDict = dict[str, Tensor]
 
 class StockGraph:
     def __init__(self) -> None:
-        self.nodes = list(onnx.load(STOCK_MODEL_PATH).graph.node)
+        self.nodes = list(onnx.load(STOCK_RECOGNIZER_PATH).graph.node)
         self.constants: StateDict = {
             node.output[0]: torch.tensor(numpy_helper.to_array(node.attribute[0].t))
             for node in self.nodes
