@@ -32,6 +32,10 @@ export function createFastify({ logLevel, trustProxy }: HttpOptions) {
   app.setValidatorCompiler(validatorCompiler);
   // Response schemas are enforced by tsc and the contract tests, not again on every request.
   app.setSerializerCompiler(() => JSON.stringify);
+  // Otherwise a connection that is busy at shutdown stays open for the whole keep-alive timeout.
+  app.addHook('preClose', async () => {
+    app.server.keepAliveTimeout = 1;
+  });
   app.setErrorHandler(handleError);
   app.setNotFoundHandler((request) => {
     throw new ApiError('not_found', `No route matches ${request.method} ${request.url}`);

@@ -15,7 +15,7 @@ export async function grantRewards(
 ): Promise<void> {
   const qualifyingRecords = records
     .filter((record) => record.kind === 'bottle' || record.kind === 'tasting')
-    .filter((record) => record.rewardedTo !== null || qualifiesForReward(record));
+    .filter(qualifiesForReward);
   if (qualifyingRecords.length === 0) return;
 
   const quota = await lockQuota(transaction, userId, month);
