@@ -79,3 +79,7 @@ export const barcodeSchema = z
   .string()
   .overwrite(normalizeBarcode)
   .refine(isValidBarcode, 'invalid_barcode');
+
+export function createPastDateSchema(today: string) {
+  return calendarDateSchema.refine((date) => date <= today, 'future_date');
+}

@@ -29,8 +29,9 @@ export function canEarnScan(quota: Quota): boolean {
   return quota.earned < MAX_EARNED_SCANS_PER_MONTH;
 }
 
-/** True for a shared review or a purchase log. */
+/** True for a record that is, or has been, a shared review or a purchase log. */
 export function qualifiesForReward(record: Bottle | Tasting): boolean {
+  if (record.rewardedTo !== null) return true;
   if (record.deleted) return false;
   return record.kind === 'tasting' ? record.shared : record.purchasedAt !== null;
 }

@@ -84,7 +84,8 @@ export const syncRecordSchema = z.discriminatedUnion('kind', [
 ]);
 export type SyncRecord = z.infer<typeof syncRecordSchema>;
 export type RecordKind = SyncRecord['kind'];
-export type RecordOfKind<Kind extends RecordKind> = Extract<SyncRecord, { kind: Kind }>;
+type RecordByKind = { [Kind in RecordKind]: Extract<SyncRecord, { kind: Kind }> };
+export type RecordOfKind<Kind extends RecordKind> = RecordByKind[Kind];
 export type Bottle = RecordOfKind<'bottle'>;
 export type Tasting = RecordOfKind<'tasting'>;
 export type Wish = RecordOfKind<'wish'>;
