@@ -17,7 +17,7 @@ function storeRecord(account: Account, record: SyncRecord): void {
     account.shareTimestamps.set(record.id, new Date().toISOString());
   }
   if (!('rewardedTo' in merged) || merged.rewardedTo === 'device') return;
-  if (merged.rewardedTo || qualifiesForReward(merged)) account.rewardedRecordIds.add(record.id);
+  if (qualifiesForReward(merged)) account.rewardedRecordIds.add(record.id);
 }
 
 export const syncRoutes: InMemoryPlugin = async (app, { state }) => {

@@ -1,0 +1,1 @@
+export { BarcodeScan as default } from '@/components/scan/BarcodeScan';

@@ -1,0 +1,105 @@
+import {
+  buildSakeForm,
+  fillBlankFields,
+  fillFormIdentity,
+  type LabelDetails,
+  parseSakeForm,
+} from '@kikicho/domain';
+import { router } from 'expo-router';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackLabelOffer } from '@/components/scan/BackLabelOffer';
+import { ScanResult } from '@/components/scan/ScanResult';
+import { FormScreen } from '@/components/ui/FormScreen';
+import { useSession } from '@/context/services';
+import { useAction } from '@/hooks/useAction';
+import { useForm } from '@/hooks/useForm';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { getLocalDate } from '@/services/local-date';
+import { showJournal } from '@/services/navigation';
+import { discardDraft, type Draft, saveDraft } from '@/services/store/drafts';
+import type { EntryKind } from '@/services/store/entries';
+import { confirmSake } from '@/services/store/logging';
+import { LogActions } from './LogActions';
+import { NameSuggestions } from './NameSuggestions';
+import { SakeFields } from './SakeFields';
+
+export function NewSakeForm({ draft }: { draft: Draft }) {
+  const { t } = useTranslation();
+  const { journal } = useSession();
+  const { photoId, reading } = draft;
+  const form = useForm(draft.sakeForm ?? buildSakeForm(null), (values) =>
+    parseSakeForm(values, getLocalDate()),
+  );
+  const { values, updateValues } = form;
+  const [hasBackLabel, setHasBackLabel] = useState(draft.hasBackLabel ?? false);
+  const isSavedRef = useRef(false);
+  const nameQuery = values.typedName?.trim();
+
+  const [keepAsDraft] = useAction(async () => {
+    await saveDraft(journal, { ...draft, hasBackLabel, sakeForm: values });
+    isSavedRef.current = true;
+    showJournal('history');
+  });
+  useLeaveGuard({
+    isSavedRef,
+    isChanged: form.isChanged || photoId !== undefined,
+    saveLabel: t('drafts.keep'),
+    onSave: keepAsDraft,
+    // Discarding this form must not discard a tasting that was written earlier.
+    onDiscard: draft.tasting ? undefined : () => discardDraft(journal, draft.id),
+  });
+
+  const [saveSake] = useAction(async (kind: EntryKind) => {
+    const result = form.validateForm();
+    if (!result) return;
+    const sakeId = await confirmSake(journal, draft, result);
+    isSavedRef.current = true;
+    router.replace({
+      pathname: `/${kind}/edit`,
+      params: {
+        sakeId,
+        ...(draft.tasting && { draftId: draft.id }),
+        ...(result.bottlingDate && { bottlingDate: result.bottlingDate }),
+      },
+    });
+  });
+
+  async function applyBackLabel(details: LabelDetails): Promise<void> {
+    const sakeForm = fillBlankFields(values, details);
+    await saveDraft(journal, { ...draft, hasBackLabel: true, sakeForm });
+    updateValues(sakeForm);
+    setHasBackLabel(true);
+  }
+
+  return (
+    <FormScreen
+      title={t(reading ? 'scan.resultTitle' : 'sake.newTitle')}
+      failedSubmitCount={form.failedSubmitCount}
+      footer={<LogActions onSelect={saveSake} />}
+    >
+      {photoId !== undefined && (
+        <ScanResult
+          photoId={photoId}
+          reading={reading}
+          name={values.prefilledName}
+          onSelectCandidate={(identity) => updateValues(fillFormIdentity(values, identity))}
+        >
+          {reading && (
+            <BackLabelOffer frontScanId={photoId} isUsed={hasBackLabel} onRead={applyBackLabel} />
+          )}
+        </ScanResult>
+      )}
+      <SakeFields
+        hasBottlingDate
+        form={form}
+        lowConfidenceFields={reading?.lowConfidenceFields}
+        nameSuggestions={
+          nameQuery ? (
+            <NameSuggestions query={nameQuery} values={values} onSelect={updateValues} />
+          ) : null
+        }
+      />
+    </FormScreen>
+  );
+}

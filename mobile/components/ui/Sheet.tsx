@@ -1,0 +1,98 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  Directions,
+  Gesture,
+  GestureDetector,
+  GestureHandlerRootView,
+} from 'react-native-gesture-handler';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, { SlideInDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { layout } from '@/constants/layout';
+import { colors, radii, sizes, spacing } from '@/constants/theme';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+export function SheetHandle() {
+  return <View style={styles.handle} />;
+}
+
+/** A modal bottom sheet, open for as long as it is mounted. */
+export function Sheet({ title, onClose, children }: SheetProps) {
+  const { t } = useTranslation();
+  const { top, bottom } = useSafeAreaInsets();
+  const swipeDown = Gesture.Fling().direction(Directions.DOWN).runOnJS(true).onStart(onClose);
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      {/* On Android a Modal is a separate window, outside the app's gesture root. */}
+      <GestureHandlerRootView style={[styles.scrim, { paddingTop: top }]}>
+        <KeyboardAvoidingView behavior="padding" style={layout.fill}>
+          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdrop} />
+          <Animated.View
+            entering={SlideInDown.duration(220)}
+            style={[layout.contentWidth, styles.sheet]}
+          >
+            <GestureDetector gesture={swipeDown}>
+              <View collapsable={false} style={styles.header}>
+                <SheetHandle />
+                <View style={layout.row}>
+                  <AppText role="heading" variant="heading" style={layout.fill}>
+                    {title}
+                  </AppText>
+                  <IconButton
+                    icon="close"
+                    label={t('common.close')}
+                    color="muted"
+                    onPress={onClose}
+                  />
+                </View>
+              </View>
+            </GestureDetector>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[styles.content, { paddingBottom: bottom + spacing.detail }]}
+            >
+              {children}
+            </ScrollView>
+          </Animated.View>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  backdrop: { flexGrow: 1, minHeight: sizes.touchTarget },
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.page,
+  },
+  header: { padding: spacing.sm, paddingTop: spacing.list, paddingLeft: spacing.detail },
+  handle: {
+    position: 'absolute',
+    top: spacing.sm,
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    borderRadius: radii.pill,
+    backgroundColor: colors.controlBorder,
+  },
+  content: { gap: spacing.list, paddingHorizontal: spacing.detail },
+});

@@ -1,0 +1,34 @@
+import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { getLocationPermission, requestCurrentLocation } from '@/services/device/location';
+
+export type ShopMode = 'distance' | 'region';
+
+/** Starts in Distance mode only if location is already allowed. Choosing it shows the prompt. */
+export function useDistanceMode() {
+  const [chosenMode, setMode] = useState<ShopMode>();
+  const { data: permission } = useQuery({
+    queryKey: ['locationPermission'],
+    queryFn: getLocationPermission,
+  });
+  const requestedMode = chosenMode ?? (permission === 'granted' ? 'distance' : 'region');
+  const { data: location, isError } = useQuery({
+    queryKey: ['location', permission],
+    queryFn: requestCurrentLocation,
+    enabled: requestedMode === 'distance' && permission !== 'denied',
+    // Closing the system prompt refocuses the app, which would show the prompt again.
+    refetchOnWindowFocus: permission === 'granted',
+    refetchOnReconnect: false,
+  });
+
+  const isDenied = permission === 'denied' || location === null;
+  const mode = isDenied ? 'region' : requestedMode;
+  const isDistanceMode = mode === 'distance';
+  return {
+    mode,
+    setMode,
+    isDenied,
+    isUnavailable: isDistanceMode && isError,
+    location: isDistanceMode ? (location ?? null) : null,
+  };
+}

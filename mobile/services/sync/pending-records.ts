@@ -1,0 +1,37 @@
+import type { SyncRecord } from '@kikicho/domain';
+import { countRows, type Queryable, queryBodies } from '../store/database';
+import type { Journal } from '../store/journal';
+
+// SQLite uses the partial index only when a query repeats its condition.
+export const PENDING_CONDITION = "sync_state <> 'synced' AND sync_state = 'pending'";
+
+/** Leaves out a photo until its file is uploaded, so that other devices can always download it. */
+export function listPushableRecords(
+  { database, owner }: Journal,
+  limit: number,
+): Promise<SyncRecord[]> {
+  return queryBodies(
+    database,
+    `SELECT body FROM records LEFT JOIN photo_files USING (id)
+     WHERE owner = ? AND ${PENDING_CONDITION} AND (kind <> 'photo' OR deleted OR uploaded) LIMIT ?`,
+    [owner, limit],
+  );
+}
+
+export async function countUnsyncedRecords({ database, owner }: Journal) {
+  const countState = (state: string) =>
+    countRows(database, "records WHERE owner = ? AND sync_state <> 'synced' AND sync_state = ?", [
+      owner,
+      state,
+    ]);
+  return { pendingCount: await countState('pending'), rejectedCount: await countState('rejected') };
+}
+
+/** Counts what exists only on this device, for every owner: unsynced journal entries and drafts. */
+export async function countDeviceOnlyItems(database: Queryable): Promise<number> {
+  const recordCount = await countRows(
+    database,
+    "records WHERE sync_state <> 'synced' AND deleted = 0",
+  );
+  return recordCount + (await countRows(database, 'drafts'));
+}
