@@ -1,43 +1,76 @@
 import type { Coordinates } from '@kikicho/domain';
-import { Icon } from '@/components/ui/Icon';
+import japanMap from '@svg-maps/japan';
 import { colors } from '@/constants/theme';
 import type { PlaceMapProps } from '@/services/device/adapters';
 import { fitMapRegion } from '@/services/device/map-region';
 
-const GRID_LINE = `${colors.border} 1px, transparent 0) center / 32px 32px`;
-const GRID_BACKGROUND = `linear-gradient(${GRID_LINE}, linear-gradient(90deg, ${GRID_LINE}, ${colors.panel}`;
+// The outline is a Mercator projection. These place its top left corner and set its scale.
+const ORIGIN = { lng: 123.66, lat: 45.52 };
+const UNITS_PER_RADIAN = 1130.6;
+const PIN_PATH = 'M0 0C-2-5-8-9-8-15A8 8 0 1 1 8-15C8-9 2-5 0 0Z';
+const MARKER_UNITS_PER_VIEW = 360;
 
-/** Pins at their relative positions on a grid. It loads no map tiles. */
+const toRadians = (degrees: number) => (degrees * Math.PI) / 180;
+const getMercatorY = (lat: number) => Math.asinh(Math.tan(toRadians(lat)));
+
+function projectPoint({ lat, lng }: Coordinates) {
+  return {
+    x: UNITS_PER_RADIAN * toRadians(lng - ORIGIN.lng),
+    y: UNITS_PER_RADIAN * (getMercatorY(ORIGIN.lat) - getMercatorY(lat)),
+  };
+}
+
+/** Pins on an outline of Japan. It loads no map tiles. */
 export function BrowserPlaceMap({ places, userLocation, onSelectPlace }: PlaceMapProps) {
   const region = fitMapRegion(places);
-  const getPinStyle = ({ lat, lng }: Coordinates) =>
-    ({
-      position: 'absolute',
-      left: `${50 + (100 * (lng - region.longitude)) / region.longitudeDelta}%`,
-      top: `${50 - (100 * (lat - region.latitude)) / region.latitudeDelta}%`,
-      translate: '-50% -100%',
-      cursor: 'pointer',
-    }) as const;
+  const center = projectPoint({ lat: region.latitude, lng: region.longitude });
+  const viewSize =
+    UNITS_PER_RADIAN *
+    toRadians(
+      Math.max(region.longitudeDelta, region.latitudeDelta / Math.cos(toRadians(region.latitude))),
+    );
+
+  function getMarkerTransform(point: Coordinates): string {
+    const { x, y } = projectPoint(point);
+    return `translate(${x} ${y}) scale(${viewSize / MARKER_UNITS_PER_VIEW})`;
+  }
 
   return (
-    <div
-      style={{ position: 'absolute', inset: 0, overflow: 'hidden', background: GRID_BACKGROUND }}
+    <svg
+      aria-hidden
+      width="100%"
+      height="100%"
+      viewBox={`${center.x - viewSize / 2} ${center.y - viewSize / 2} ${viewSize} ${viewSize}`}
+      style={{ background: colors.accentTint }}
     >
+      {japanMap.locations.map(({ id, path }: { id: string; path: string }) => (
+        <path
+          key={id}
+          d={path}
+          fill={colors.input}
+          stroke={colors.border}
+          vectorEffect="non-scaling-stroke"
+        />
+      ))}
       {places.map((place) => (
-        <div
+        <g
           key={place.id}
-          title={place.name}
-          style={getPinStyle(place)}
+          transform={getMarkerTransform(place)}
+          cursor="pointer"
           onClick={() => onSelectPlace(place.id)}
         >
-          <Icon name="location" size="lg" />
-        </div>
+          <path d={PIN_PATH} fill={colors.accent} stroke={colors.input} />
+          <circle cy={-15} r={3} fill={colors.input} />
+        </g>
       ))}
       {userLocation && (
-        <div style={getPinStyle(userLocation)}>
-          <Icon name="radio-button-on" color="amberOutline" />
-        </div>
+        <circle
+          transform={getMarkerTransform(userLocation)}
+          r={6}
+          fill={colors.amber}
+          stroke={colors.input}
+        />
       )}
-    </div>
+    </svg>
   );
 }

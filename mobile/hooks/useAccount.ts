@@ -1,8 +1,8 @@
 import type { Locale } from '@kikicho/domain';
+import { useQuery } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices, useSession } from '@/context/services';
-import type { Journal } from '@/services/store/journal';
 import {
   type DeviceSettings,
   readDeviceSetting,
@@ -14,10 +14,12 @@ import { useLocalQuery } from './useQueries';
 
 /** Undefined while loading, null if never set. */
 export function useDeviceSetting<Key extends keyof DeviceSettings>(key: Key) {
-  const loadSetting = async ({ database }: Journal) =>
-    (await readDeviceSetting(database, key)) ?? null;
-  return useLocalQuery(['setting', key], ['settings'], loadSetting, {
-    placeholderData: (previous) => previous,
+  const { database } = useServices();
+  return useQuery({
+    queryKey: ['deviceSetting', key],
+    queryFn: async () => (await readDeviceSetting(database, key)) ?? null,
+    meta: { topics: ['settings'] },
+    staleTime: Infinity,
   }).data;
 }
 

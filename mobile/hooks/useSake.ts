@@ -3,7 +3,12 @@ import { keepPreviousData } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useSession } from '@/context/services';
 import { findSakeWithPhoto } from '@/services/store/entries';
-import { searchBrands, searchCatalogSake, searchSake } from '@/services/store/suggestions';
+import {
+  findBreweryRomaji,
+  searchBrands,
+  searchCatalogSake,
+  searchSake,
+} from '@/services/store/suggestions';
 import { importSake } from '@/services/store/write-sake';
 import { useAction } from './useAction';
 import { JOURNAL_TOPICS, useLocalQuery } from './useQueries';
@@ -15,6 +20,14 @@ export function useSake(sakeId: string | undefined) {
   return useLocalQuery(['sake', sakeId], JOURNAL_TOPICS, async (journal) =>
     sakeId ? findSakeWithPhoto(journal, sakeId) : null,
   );
+}
+
+export function useBreweryRomaji(sake: Sake) {
+  return useLocalQuery(
+    ['breweryRomaji', sake.brewery, sake.prefectureCode],
+    ['catalog'],
+    (journal) => findBreweryRomaji(journal, sake),
+  ).data;
 }
 
 export function usePhotoUri(photoId: string | null | undefined): string | undefined {

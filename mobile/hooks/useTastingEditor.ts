@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { useSession } from '@/context/services';
 import { discardDraft, saveDraft } from '@/services/store/drafts';
 import type { TastingEditorData } from '@/services/store/editor-data';
-import { saveTasting } from '@/services/store/logging';
+import { hasScanOrTasting, saveEntry } from '@/services/store/logging';
 import { setNextGlass } from '@/services/store/tasting-defaults';
 import { pickChangedFields } from '@/services/store/write-record';
 import { useForm } from './useForm';
@@ -44,7 +44,7 @@ export function useTastingEditor({
     if (draft) await setNextGlass(journal, hasNextGlass ? tasting : null);
     if (subject) {
       const changes = { ...pickChangedFields(original, tasting), id, sakeId: subject.sake.id };
-      confirmSave(t('tasting.saved'), await saveTasting(journal, changes));
+      confirmSave(t('tasting.saved'), await saveEntry(journal, { ...changes, kind: 'tasting' }));
     } else if (draft) {
       await saveDraft(journal, { ...draft, tasting });
       confirmSave(t('drafts.kept'));
@@ -55,8 +55,7 @@ export function useTastingEditor({
   /** Restores the draft as it was opened, or deletes it if this editor created it. */
   async function discardChanges(): Promise<void> {
     if (!draft) return;
-    const wasStored = draft.tasting !== undefined || draft.photoId !== undefined;
-    await (wasStored ? saveDraft(journal, draft) : discardDraft(journal, draft.id));
+    await (hasScanOrTasting(draft) ? saveDraft(journal, draft) : discardDraft(journal, draft.id));
   }
 
   return { form, saveFields, discardChanges };

@@ -22,6 +22,6 @@ export function showJournal(section: JournalSection): void {
 
 /** Returns the route of the first step that `draft` has not completed. */
 export function getDraftRoute(draft: Draft): string {
-  if (draft.sakeId) return `/tasting/edit?draftId=${draft.id}`;
+  if (draft.sakeId && draft.tasting) return `/tasting/edit?draftId=${draft.id}`;
   return `${draft.sakeForm ? '/sake/new' : '/scan'}?draftId=${draft.id}`;
 }

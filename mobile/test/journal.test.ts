@@ -5,7 +5,7 @@ import { loadQuota } from '@/services/store/quota';
 import { countSakeByPrefecture, loadTasteProfile } from '@/services/store/statistics';
 import { buildNewTasting, listRecentTags, setNextGlass } from '@/services/store/tasting-defaults';
 import { deleteRecord, saveRecord } from '@/services/store/write-record';
-import { createDraft, saveDraft } from '@/services/store/drafts';
+import { createDraft, listDrafts, saveDraft } from '@/services/store/drafts';
 import {
   addBottle,
   addSake,
@@ -130,10 +130,17 @@ it("deletes a replaced photo's file but keeps those of sake and drafts", async (
   const [replacedId, currentId, draftPhotoId] = photoIds;
   for (const photoId of photoIds) await journal.photoFiles.writePhoto(photoId, new Uint8Array(1));
   await addSake(journal, {}, { photoId: replacedId });
-  await addSake(journal, {}, { photoId: currentId });
+  await addTasting(journal, { sakeId: await addSake(journal, {}, { photoId: currentId }) });
   await saveDraft(journal, { ...createDraft(journal), photoId: draftPhotoId });
 
   await deleteUnusedPhotoFiles(journal);
 
   expect(await journal.photoFiles.listPhotoIds()).toEqual([currentId, draftPhotoId]);
+});
+
+it('keeps a scan as a draft until its sake is logged', async () => {
+  const sakeId = await addSake(journal, {}, { photoId: randomUUID() });
+  expect(await listDrafts(journal)).toHaveLength(1);
+  await addBottle(journal, { sakeId });
+  expect(await listDrafts(journal)).toEqual([]);
 });

@@ -19,7 +19,7 @@ import { useSaveConfirmation } from '@/hooks/useQuota';
 import { getLocalDate } from '@/services/local-date';
 import { goBack, showJournal } from '@/services/navigation';
 import type { EditorData, EditorParams } from '@/services/store/editor-data';
-import { saveBottle } from '@/services/store/logging';
+import { saveEntry } from '@/services/store/logging';
 import { pickChangedFields } from '@/services/store/write-record';
 
 export function BottleEditor({
@@ -41,7 +41,10 @@ export function BottleEditor({
 
   async function saveFields(fields: BottleFields): Promise<void> {
     const changes = { ...pickChangedFields(original, fields), id, sakeId: subject.sake.id };
-    confirmSave(t('cellar.saved'), await saveBottle(journal, changes, params.wishId));
+    confirmSave(
+      t('cellar.saved'),
+      await saveEntry(journal, { ...changes, kind: 'bottle' }, params.wishId),
+    );
   }
 
   return (

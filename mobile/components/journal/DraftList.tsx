@@ -1,7 +1,9 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Section } from '@/components/ui/Section';
 import { SwipeCard } from '@/components/ui/SwipeCard';
+import { colors, spacing } from '@/constants/theme';
 import { useDraftDelete, useDrafts } from '@/hooks/useEntries';
 import { getDraftRoute } from '@/services/navigation';
 import { DraftSummary } from './DraftSummary';
@@ -12,7 +14,7 @@ export function DraftList() {
   const deleteDraft = useDraftDelete();
   if (drafts.length === 0) return null;
   return (
-    <Section isPanel title={t('drafts.title')}>
+    <Section title={t('drafts.title')}>
       {drafts.map((draft) => (
         <SwipeCard
           key={draft.id}
@@ -24,6 +26,11 @@ export function DraftList() {
           <DraftSummary draft={draft} />
         </SwipeCard>
       ))}
+      <View style={styles.divider} />
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  divider: { height: 1, marginVertical: spacing.sm, backgroundColor: colors.border },
+});

@@ -19,7 +19,7 @@ import { getLocalDate } from '@/services/local-date';
 import { showJournal } from '@/services/navigation';
 import { discardDraft, type Draft, saveDraft } from '@/services/store/drafts';
 import type { EntryKind } from '@/services/store/entries';
-import { confirmSake } from '@/services/store/logging';
+import { confirmSake, hasScanOrTasting } from '@/services/store/logging';
 import { LogActions } from './LogActions';
 import { NameSuggestions } from './NameSuggestions';
 import { SakeFields } from './SakeFields';
@@ -34,10 +34,11 @@ export function NewSakeForm({ draft }: { draft: Draft }) {
   const { values, updateValues } = form;
   const [hasBackLabel, setHasBackLabel] = useState(draft.hasBackLabel ?? false);
   const isSavedRef = useRef(false);
+  const editedDraft = { ...draft, hasBackLabel, sakeForm: values };
   const nameQuery = values.typedName?.trim();
 
   const [keepAsDraft] = useAction(async () => {
-    await saveDraft(journal, { ...draft, hasBackLabel, sakeForm: values });
+    await saveDraft(journal, editedDraft);
     isSavedRef.current = true;
     showJournal('history');
   });
@@ -53,13 +54,13 @@ export function NewSakeForm({ draft }: { draft: Draft }) {
   const [saveSake] = useAction(async (kind: EntryKind) => {
     const result = form.validateForm();
     if (!result) return;
-    const sakeId = await confirmSake(journal, draft, result);
+    const sakeId = await confirmSake(journal, editedDraft, result);
     isSavedRef.current = true;
     router.replace({
       pathname: `/${kind}/edit`,
       params: {
         sakeId,
-        ...(draft.tasting && { draftId: draft.id }),
+        ...(hasScanOrTasting(draft) && { draftId: draft.id }),
         ...(result.bottlingDate && { bottlingDate: result.bottlingDate }),
       },
     });

@@ -7,6 +7,8 @@ import { Notice } from '@/components/ui/Notice';
 import { layout } from '@/constants/layout';
 import { radii } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useBreweryRomaji } from '@/hooks/useSake';
+import { joinDetails } from '@/i18n/formatters';
 import type { SakeWithPhoto } from '@/services/store/entries';
 import { SakePhoto } from './SakePhoto';
 
@@ -43,14 +45,18 @@ export function SakeHeading({ sake, photoId }: SakeWithPhoto) {
 
 export function SakeFacts({ sake }: Pick<SakeWithPhoto, 'sake'>) {
   const { t } = useTranslation();
-  const { formatText, formatGrade, formatPrefecture } = useFormatters();
+  const { locale, formatText, formatGrade, formatPrefecture } = useFormatters();
+  const breweryRomaji = useBreweryRomaji(sake);
   const description = formatText(sake.description);
   return (
     <View style={layout.column}>
       {description !== '' && <AppText>{description}</AppText>}
       <FactGrid
         facts={[
-          { label: t('sake.brewery'), value: sake.brewery },
+          {
+            label: t('sake.brewery'),
+            value: joinDetails([sake.brewery, locale !== 'ja' && breweryRomaji]),
+          },
           {
             label: t('sake.prefectureCode'),
             value: sake.prefectureCode ? formatPrefecture(sake.prefectureCode) : null,

@@ -1,7 +1,7 @@
-import type { Sake } from '@kikicho/domain';
+import { localizeText, type Sake } from '@kikicho/domain';
 import { Image } from 'expo-image';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
-import { AppMark } from '@/components/ui/AppMark';
+import { AppText } from '@/components/ui/AppText';
 import { layout } from '@/constants/layout';
 import { colors, radii, sizes } from '@/constants/theme';
 import { useServices } from '@/context/services';
@@ -26,6 +26,7 @@ export function SakePhoto({
   const { apiUrl } = useServices().device;
   const labelPhotoUri = usePhotoUri(photoId);
   const uri = photoId ? labelPhotoUri : sake?.photoUrl && apiUrl + sake.photoUrl;
+  const [initial] = localizeText(sake?.name ?? {}, 'ja');
   // A label photo stays out of the disk cache, so that deleting its file leaves no copy.
   const imageProps = {
     source: uri,
@@ -35,7 +36,11 @@ export function SakePhoto({
   } as const;
   return (
     <View aria-hidden style={[layout.center, styles.frame, style]}>
-      <AppMark isFaint size={44} />
+      {!uri && initial ? (
+        <AppText variant="banner" color="accent" maxFontSizeMultiplier={1}>
+          {initial}
+        </AppText>
+      ) : null}
       {uri && isUncropped ? (
         <Image {...imageProps} blurRadius={24} style={styles.backdrop} />
       ) : null}
@@ -45,7 +50,7 @@ export function SakePhoto({
 }
 
 const styles = StyleSheet.create({
-  frame: { overflow: 'hidden', borderRadius: radii.md, backgroundColor: colors.panel },
+  frame: { overflow: 'hidden', borderRadius: radii.md, backgroundColor: colors.amberWash },
   // Oversized, because a blur fades at the image's edges.
   backdrop: { position: 'absolute', width: '130%', height: '160%' },
   thumbnail: { width: sizes.thumbnail, height: sizes.thumbnail },

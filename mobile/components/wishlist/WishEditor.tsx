@@ -10,7 +10,8 @@ import { useForm } from '@/hooks/useForm';
 import { useSaveConfirmation } from '@/hooks/useQuota';
 import { showJournal } from '@/services/navigation';
 import type { EditorData } from '@/services/store/editor-data';
-import { pickChangedFields, saveRecord } from '@/services/store/write-record';
+import { saveEntry } from '@/services/store/logging';
+import { pickChangedFields } from '@/services/store/write-record';
 
 const NEW_WISH: WishFields = { reason: 'curious', note: null };
 
@@ -23,12 +24,11 @@ export function WishEditor({ data }: { data: EditorData<WishFields> }) {
   const { values, errors, updateValues } = form;
 
   async function saveFields(fields: WishFields): Promise<void> {
-    await saveRecord(journal, {
+    await saveEntry(journal, {
       ...pickChangedFields(original, fields),
       kind: 'wish',
       id,
       sakeId: subject.sake.id,
-      deleted: false,
     });
     confirmSave(t('wishlist.saved'));
   }

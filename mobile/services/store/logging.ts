@@ -1,13 +1,19 @@
-import type { BottleFields, SakeFormResult, TastingFields } from '@kikicho/domain';
+import type { SakeFormResult } from '@kikicho/domain';
 import { type Draft, removeDraft, writeDraft } from './drafts';
+import type { EntryKind } from './entries';
 import type { Journal } from './journal';
 import { attachPhoto } from './photos';
-import { writeRecord } from './write-record';
+import { type RecordChanges, writeRecord } from './write-record';
 import { resolveSakeId } from './write-sake';
 
 // Steps of the logging flow that change several rows at once.
 
-/** Saves the sake and its label photo. The draft remains only if it holds a tasting. */
+/** A scan or a tasting must not be lost if the user leaves before the last step. */
+export function hasScanOrTasting(draft: Draft): boolean {
+  return draft.photoId !== undefined || draft.tasting !== undefined;
+}
+
+/** Saves the sake and its label photo, and returns the sake's ID. */
 export function confirmSake(
   journal: Journal,
   draft: Draft,
@@ -15,34 +21,31 @@ export function confirmSake(
 ): Promise<string> {
   return journal.database.runTransaction(['records', 'drafts'], async (transaction) => {
     const sakeId = await resolveSakeId(journal, transaction, facts, overridesCatalog);
-    const { id, createdAt, photoId, tasting } = draft;
-    if (photoId) await attachPhoto(journal, transaction, sakeId, photoId);
-    if (tasting) await writeDraft(transaction, journal.owner, { id, createdAt, sakeId, tasting });
-    else await removeDraft(transaction, id);
+    if (draft.photoId) await attachPhoto(journal, transaction, sakeId, draft.photoId);
+    if (hasScanOrTasting(draft)) await writeDraft(transaction, journal.owner, { ...draft, sakeId });
+    else await removeDraft(transaction, draft.id);
     return sakeId;
   });
 }
 
-/** Saves the tasting and removes the draft with the same ID. */
-export function saveTasting(
+/**
+ * Saves an entry from its editor, and removes the drafts that it completes: its own, and any that
+ * holds only a scan of its sake. `replacedWishId` is the wish that a bottle comes from.
+ */
+export function saveEntry(
   journal: Journal,
-  changes: Partial<TastingFields> & { id: string; sakeId: string },
+  changes: RecordChanges & { kind: EntryKind; sakeId: string },
+  replacedWishId?: string,
 ) {
   return journal.database.runTransaction(['records', 'drafts'], async (transaction) => {
-    await removeDraft(transaction, changes.id);
-    return writeRecord(journal, transaction, { ...changes, kind: 'tasting', deleted: false });
-  });
-}
-
-/** Saves the bottle and, when it comes from the wishlist, deletes the wish. */
-export function saveBottle(
-  journal: Journal,
-  changes: Partial<BottleFields> & { id: string; sakeId: string },
-  wishId?: string,
-) {
-  return journal.database.runTransaction(['records'], async (transaction) => {
-    if (wishId)
-      await writeRecord(journal, transaction, { kind: 'wish', id: wishId, deleted: true });
-    return writeRecord(journal, transaction, { ...changes, kind: 'bottle', deleted: false });
+    await transaction.queryRows(
+      `DELETE FROM drafts
+       WHERE owner = ? AND (id = ? OR (body ->> 'sakeId' = ? AND body -> 'tasting' IS NULL))`,
+      [journal.owner, changes.id, changes.sakeId],
+    );
+    if (replacedWishId) {
+      await writeRecord(journal, transaction, { kind: 'wish', id: replacedWishId, deleted: true });
+    }
+    return writeRecord(journal, transaction, { ...changes, deleted: false });
   });
 }

@@ -28,7 +28,7 @@ export async function attachPhoto(
   if (previousId === photoId) return;
   if (previousId)
     await writeRecord(journal, transaction, { kind: 'photo', id: previousId, deleted: true });
-  await writeRecord(journal, transaction, { kind: 'photo', id: photoId, sakeId });
+  await writeRecord(journal, transaction, { kind: 'photo', id: photoId, sakeId, deleted: false });
   await replaceRows(transaction, 'photo_files', [{ id: photoId, uploaded: false }]);
 }
 

@@ -1,6 +1,7 @@
 import { calculateQuota, getJapanMonth, type Quota } from '@kikicho/domain';
 import { countRows, type Queryable } from './database';
 import { getCorrectedTime, GUEST_OWNER, type Journal } from './journal';
+import { PENDING_CONDITION } from './record-rows';
 import { readOwnerSetting, writeOwnerSettings } from './settings';
 
 export async function addGuestQuotaEvent(
@@ -18,7 +19,7 @@ export async function addGuestQuotaEvent(
 export function countPendingRewards({ database, owner }: Journal): Promise<number> {
   return countRows(
     database,
-    "records WHERE owner = ? AND sync_state <> 'synced' AND reward_pending = 1",
+    `records WHERE owner = ? AND ${PENDING_CONDITION} AND reward_pending = 1`,
     [owner],
   );
 }

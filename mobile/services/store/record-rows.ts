@@ -2,6 +2,9 @@ import { buildUserSake, type SyncRecord } from '@kikicho/domain';
 import { type Queryable, replaceRows } from './database';
 import { indexSake } from './sake-index';
 
+// SQLite uses the partial index only when a query repeats its condition.
+export const PENDING_CONDITION = "sync_state <> 'synced' AND sync_state = 'pending'";
+
 export interface RecordRow {
   record: SyncRecord;
   syncState: 'pending' | 'synced' | 'rejected';

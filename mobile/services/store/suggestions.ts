@@ -67,3 +67,15 @@ export async function searchSake(
       sake.source === 'catalog' || !getIdentityKeys(sake).some((key) => catalogKeys.has(key)),
   );
 }
+
+export async function findBreweryRomaji(
+  { database }: Journal,
+  { brewery, prefectureCode }: Sake,
+): Promise<string | null> {
+  const [brand] = await queryBodies<Brand>(
+    database,
+    "SELECT body FROM brands WHERE body ->> 'brewery' = ? AND body ->> 'prefectureCode' = ? LIMIT 1",
+    [brewery, prefectureCode],
+  );
+  return brand?.breweryRomaji ?? null;
+}

@@ -1,7 +1,7 @@
 import { clampTimestamps, type SyncRecord } from '@kikicho/domain';
 import { type Queryable, queryBodies } from '../store/database';
 import { readDeviceSetting, writeDeviceSettings } from '../store/settings';
-import { PENDING_CONDITION } from './pending-records';
+import { PENDING_CONDITION } from '../store/record-rows';
 
 // An edit made while a response is in transit is slightly later than that response's server time.
 const FUTURE_TOLERANCE_MS = 30_000;

@@ -1,9 +1,7 @@
 import type { SyncRecord } from '@kikicho/domain';
 import { countRows, type Queryable, queryBodies } from '../store/database';
 import type { Journal } from '../store/journal';
-
-// SQLite uses the partial index only when a query repeats its condition.
-export const PENDING_CONDITION = "sync_state <> 'synced' AND sync_state = 'pending'";
+import { PENDING_CONDITION } from '../store/record-rows';
 
 /** Leaves out a photo until its file is uploaded, so that other devices can always download it. */
 export function listPushableRecords(

@@ -3,7 +3,7 @@ import type { ApiClient } from '../api/api-client';
 import { type ErrorCode, getErrorCode } from '../api/error-code';
 import { replaceRows } from '../store/database';
 import type { Journal } from '../store/journal';
-import { PENDING_CONDITION } from './pending-records';
+import { PENDING_CONDITION } from '../store/record-rows';
 
 // Failures of one file (`unexpected` is an unreadable one), which must not block the other photos.
 const PERMANENT_UPLOAD_ERRORS: ErrorCode[] = ['bad_image', 'too_large', 'unexpected'];

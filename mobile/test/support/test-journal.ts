@@ -4,7 +4,7 @@ import { openLocalDatabase } from '@/services/store/database';
 import { createDraft } from '@/services/store/drafts';
 import { listEntries } from '@/services/store/entries';
 import { GUEST_OWNER, type Journal } from '@/services/store/journal';
-import { confirmSake, saveBottle, saveTasting } from '@/services/store/logging';
+import { confirmSake, saveEntry } from '@/services/store/logging';
 import { buildNewTasting } from '@/services/store/tasting-defaults';
 import { openMemoryConnection } from './sqlite';
 
@@ -52,7 +52,8 @@ export async function listRecords(journal, kind, filter = {}) {
 export async function addTasting(journal, fields = {}) {
   const id = randomUUID();
   const sakeId = fields.sakeId ?? (await addSake(journal));
-  await saveTasting(journal, {
+  await saveEntry(journal, {
+    kind: 'tasting',
     ...(await buildNewTasting(journal)),
     id,
     sakeId,
@@ -65,6 +66,6 @@ export async function addTasting(journal, fields = {}) {
 export async function addBottle(journal, fields = {}) {
   const id = randomUUID();
   const sakeId = fields.sakeId ?? (await addSake(journal));
-  await saveBottle(journal, { id, sakeId, status: 'unopened', ...fields });
+  await saveEntry(journal, { kind: 'bottle', id, sakeId, status: 'unopened', ...fields });
   return (await listRecords(journal, 'bottle', { id }))[0];
 }
