@@ -12,6 +12,8 @@ export function useQuota(): Quota | undefined {
   return useLocalQuery(['quota'], ['records', 'settings'], loadQuota, {
     staleTime: MONTH_CHECK_INTERVAL_MS,
     refetchInterval: MONTH_CHECK_INTERVAL_MS,
+    // Stays current behind other screens, so an outdated count never flashes.
+    subscribed: true,
   }).data;
 }
 

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { SakeSummary } from '@/components/sake/SakeSummary';
 import { AppText } from '@/components/ui/AppText';
-import { type CardAction, SwipeCard } from '@/components/ui/SwipeCard';
-import { sizes, spacing } from '@/constants/theme';
+import { type CardAction, MENU_BUTTON_CLEARANCE, SwipeCard } from '@/components/ui/SwipeCard';
 import { useRecordDelete } from '@/hooks/useEntries';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { Entry, EntryKind } from '@/services/store/entries';
@@ -31,7 +30,7 @@ export function EntryCard({ entry, caption, actions, onPress, children }: EntryC
     >
       <SakeSummary sake={sake} photoId={photoId}>
         {children}
-        <View style={styles.clearOfMenuButton}>
+        <View style={MENU_BUTTON_CLEARANCE}>
           {caption ? (
             <AppText variant="caption" color="muted">
               {caption}
@@ -47,7 +46,3 @@ export function EntryCard({ entry, caption, actions, onPress, children }: EntryC
     </SwipeCard>
   );
 }
-
-const styles = StyleSheet.create({
-  clearOfMenuButton: { paddingRight: sizes.touchTarget - spacing.card },
-});

@@ -34,12 +34,7 @@ function BackLabelModal({
       onRequestClose={onClose}
     >
       <Screen title={t('scan.backTitle')} onBack={onClose}>
-        <LabelScanner
-          scan={scan}
-          instruction={t('scan.backInstruction')}
-          onCancel={onClose}
-          onEnterManually={onClose}
-        />
+        <LabelScanner scan={scan} side="back" onCancel={onClose} onEnterManually={onClose} />
       </Screen>
     </Modal>
   );

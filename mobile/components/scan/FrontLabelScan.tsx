@@ -59,7 +59,7 @@ export function FrontLabelScan({ draft }: { draft: Draft }) {
     <Screen title={t('scan.title')}>
       <LabelScanner
         scan={scan}
-        instruction={t('scan.frontInstruction')}
+        side="front"
         privacyNotice={hasSeenNotice ? undefined : t('scan.privacyNotice')}
         onCancel={goBack}
         onEnterManually={enterManually}

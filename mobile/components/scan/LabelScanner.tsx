@@ -15,7 +15,7 @@ import { ScanFailure } from './ScanFailure';
 
 interface LabelScannerProps {
   scan: LabelScan;
-  instruction: string;
+  side: 'front' | 'back';
   privacyNotice?: string;
   onCancel: () => void;
   onEnterManually: () => void;
@@ -26,7 +26,7 @@ interface LabelScannerProps {
 /** Shows the camera, the progress or the failure of `scan`. */
 export function LabelScanner({
   scan,
-  instruction,
+  side,
   privacyNotice,
   onCancel,
   onEnterManually,
@@ -36,7 +36,7 @@ export function LabelScanner({
 
   if (scan.error)
     return (
-      <ScanFailure scan={scan} onEnterManually={onEnterManually}>
+      <ScanFailure scan={scan} side={side} onEnterManually={onEnterManually}>
         {children}
       </ScanFailure>
     );
@@ -73,7 +73,7 @@ export function LabelScanner({
   return (
     <CameraPermissionGate alternatives={alternatives}>
       <LabelCamera
-        instruction={instruction}
+        instruction={t(`scan.${side}Instruction`)}
         privacyNotice={privacyNotice}
         isBusy={scan.isImporting}
         onCapture={scan.scanPhoto}

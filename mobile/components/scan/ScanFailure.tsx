@@ -27,20 +27,23 @@ const UNCERTAIN_ERRORS: ErrorCode[] = ['offline', 'internal', 'unexpected'];
 
 interface ScanFailureProps {
   scan: LabelScan;
+  side: 'front' | 'back';
   onEnterManually: () => void;
   children?: ReactNode;
 }
 
-export function ScanFailure({ scan, onEnterManually, children }: ScanFailureProps) {
+export function ScanFailure({ scan, side, onEnterManually, children }: ScanFailureProps) {
   const { t } = useTranslation();
   const code = getErrorCode(scan.error);
+  const messageKey =
+    side === 'back' && code === 'unreadable' ? 'scan.backUnreadable' : (`errors.${code}` as const);
   return (
     <ScrollBody>
       {scan.photoId !== null && (
         <SakePhoto isUncropped photoId={scan.photoId} style={styles.photo} />
       )}
-      <Section title={t(`errors.${code}.title`)}>
-        <AppText variant="secondary">{t(`errors.${code}.message`)}</AppText>
+      <Section title={t(`${messageKey}.title`)}>
+        <AppText variant="secondary">{t(`${messageKey}.message`)}</AppText>
         <Notice icon="checkmark-circle-outline" color="success">
           {t(UNCERTAIN_ERRORS.includes(code) ? 'scan.chargedOnce' : 'scan.notCharged')}
         </Notice>

@@ -1,13 +1,13 @@
 import type { LabelIdentity, LabelReading, LocalizedText } from '@kikicho/domain';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { SakePhoto } from '@/components/sake/SakePhoto';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
-import { layout } from '@/constants/layout';
+import { MediaRow } from '@/components/ui/MediaRow';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useQuota } from '@/hooks/useQuota';
 import { CandidateList } from './CandidateList';
@@ -45,22 +45,19 @@ export function ScanResult({
 
   return (
     <Card>
-      <View style={layout.topRow}>
-        <SakePhoto photoId={photoId} style={styles.photo} />
-        <View style={[layout.fill, layout.tightColumn]}>
-          <AppText role="heading" variant="heading" color="accent">
-            {formatText(name) || t('scan.enterName')}
+      <MediaRow picture={<SakePhoto photoId={photoId} style={styles.photo} />}>
+        <AppText role="heading" variant="heading" color="accent">
+          {formatText(name) || t('scan.enterName')}
+        </AppText>
+        {originalName ? (
+          <AppText variant="name" color="muted">
+            {originalName}
           </AppText>
-          {originalName ? (
-            <AppText variant="name" color="muted">
-              {originalName}
-            </AppText>
-          ) : null}
-          <Notice icon="checkmark-circle-outline" color="success">
-            {reading ? t('scan.charged', { total: quota?.remaining ?? '' }) : t('scan.photoKept')}
-          </Notice>
-        </View>
-      </View>
+        ) : null}
+        <Notice icon="checkmark-circle-outline" color="success">
+          {reading ? t('scan.charged', { total: quota?.remaining ?? '' }) : t('scan.photoKept')}
+        </Notice>
+      </MediaRow>
       {children}
       {hasAlternatives && !areCandidatesShown && (
         <Button

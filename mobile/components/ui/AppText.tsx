@@ -4,11 +4,14 @@ import { type ColorName, colors, sansStyles, serifFonts, serifStyles } from '@/c
 
 const VARIANT_STYLES = { ...serifStyles, ...sansStyles };
 
+const DEFAULT_MAX_FONT_SCALE = 2;
 // Display sizes are already large, and a single word of them can fill the screen's width.
 const MAX_FONT_SCALES: Partial<Record<keyof typeof VARIANT_STYLES, number>> = {
   figure: 1.3,
   banner: 1.3,
-  title: 1.5,
+  title: 1.3,
+  heading: 1.4,
+  name: 1.7,
   tab: 1.15,
 };
 
@@ -41,7 +44,7 @@ export function AppText({
   return (
     <Text
       lineBreakStrategyIOS={isKorean ? 'hangul-word' : 'standard'}
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? DEFAULT_MAX_FONT_SCALE}
       accessibilityLabel={needsJoiners ? children : undefined}
       style={[
         VARIANT_STYLES[variant],

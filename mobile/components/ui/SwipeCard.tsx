@@ -5,7 +5,7 @@ import ReanimatedSwipeable, {
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { layout } from '@/constants/layout';
-import { colors, radii, spacing } from '@/constants/theme';
+import { colors, radii, sizes, spacing } from '@/constants/theme';
 import { AppText } from './AppText';
 import { PressableCard } from './Card';
 import { Icon, type IconName } from './Icon';
@@ -13,6 +13,9 @@ import { IconButton } from './IconButton';
 import { MenuGroup, MenuRow } from './MenuRow';
 import { Sheet } from './Sheet';
 import { Touchable } from './Touchable';
+
+/** Keeps a card's last line of text clear of the menu button. */
+export const MENU_BUTTON_CLEARANCE = { paddingRight: sizes.touchTarget - spacing.card };
 
 export interface CardAction {
   label: string;
