@@ -21,7 +21,7 @@ const GRADE_OPTIONS = GRADES.map((grade) => ({
 const AXIS_OPTIONS = ['1', '2', '3', '4', '5'].map((value) => ({ value, label: value }));
 
 const AXIS_TEXTS: Record<FlavorAxis, { label: string; hint: string }> = {
-  aroma: { label: 'Aroma', hint: '1 quiet, 5 fragrant' },
+  aroma: { label: 'Aroma', hint: '1 subtle, 5 fragrant' },
   sweetness: { label: 'Sweetness', hint: '1 dry, 5 sweet' },
   acidity: { label: 'Acidity', hint: '1 soft, 5 bright' },
   body: { label: 'Body', hint: '1 light, 5 full' },
