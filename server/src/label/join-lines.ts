@@ -1,5 +1,6 @@
 import { memoizeByIdentity } from './collections';
-import { encloseBoxes, getDistance, QUARTER_TURN, toBoxOffset } from './ocr/box';
+import { encloseBoxes, getDistance, isVertical, QUARTER_TURN, toBoxOffset } from './ocr/box';
+import { isVisible, type Glyph } from './ocr/glyphs';
 import { buildTextLine, type TextLine } from './text-line';
 
 // Distances are in line thicknesses.
@@ -11,6 +12,7 @@ const MAX_SIZE_RATIO = 2.5;
 const MIN_CONFIDENCE = 0.3;
 const MAX_WRAPPED_TEXT_LENGTH = 11;
 const MAX_SUCCESSOR_COUNT = 3;
+const BLOCK_ROW_PATTERN = /^[\p{sc=Han}\p{sc=Hiragana}]{2,3}$/u;
 
 function getReadingAngle(first: TextLine, second: TextLine): number {
   const directedLine = [first, second].find(({ text }) => text.length > 1);
@@ -42,12 +44,27 @@ function getReadingDistance(first: TextLine, second: TextLine): number {
   return canWrap && gap < 0 && pitch > 0 && pitch < MAX_LINE_PITCH ? pitch : Infinity;
 }
 
+/** The detector sees a block of two-character columns as two rows. This reads it right to left. */
+function transposeRows(upper: TextLine, lower: TextLine): Glyph[] {
+  const upperGlyphs = upper.glyphs.filter(isVisible).reverse();
+  const lowerGlyphs = lower.glyphs.filter(isVisible).reverse();
+  const isBlock =
+    upperGlyphs.length === lowerGlyphs.length &&
+    BLOCK_ROW_PATTERN.test(upper.text) &&
+    !isVertical(upper.box) &&
+    Math.abs(lower.box.x - upper.box.x) < upper.box.thickness / 2;
+  return isBlock
+    ? upperGlyphs.flatMap((glyph, index) => [glyph, lowerGlyphs[index] ?? []].flat())
+    : [];
+}
+
 const getJoiner = memoizeByIdentity((first: TextLine) =>
-  memoizeByIdentity((second: TextLine): TextLine => {
+  memoizeByIdentity((second: TextLine): TextLine[] => {
     const bounds = encloseBoxes([first.box, second.box], getReadingAngle(first, second));
     const box = { ...bounds, thickness: (first.box.thickness + second.box.thickness) / 2 };
-    const line = buildTextLine([...first.glyphs, ...second.glyphs], box, first.centrality);
-    return { ...line, isJoined: true };
+    return [[...first.glyphs, ...second.glyphs], transposeRows(first, second)]
+      .filter((glyphs) => glyphs.length > 0)
+      .map((glyphs) => ({ ...buildTextLine(glyphs, box, first.centrality), isJoined: true }));
   }),
 );
 
@@ -73,6 +90,6 @@ export function joinAdjacentLines(lines: TextLine[]): TextLine[] {
       .filter(({ cost }) => cost < Infinity)
       .sort((left, right) => left.cost - right.cost)
       .slice(0, MAX_SUCCESSOR_COUNT)
-      .map(({ second }) => getJoiner(first)(second)),
+      .flatMap(({ second }) => getJoiner(first)(second)),
   );
 }

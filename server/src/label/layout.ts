@@ -10,6 +10,8 @@ export interface Placement {
   offset: number;
   /** A neighbouring or enclosing line of the same size seems to continue it. */
   isFragment: boolean;
+  /** It is larger than the small print. */
+  isLarge: boolean;
   /** It is complete, about the largest line, and much larger than the small print. */
   isHeadline: boolean;
 }
@@ -19,7 +21,9 @@ export type Layout = (line: TextLine) => Placement;
 const MIN_NAME_CONFIDENCE = 0.3;
 const MIN_LEGIBLE_CONFIDENCE = 0.55;
 const MIN_SIMILAR_SIZE_RATIO = 0.65;
-const MIN_HEADLINE_CONTRAST = 2.2;
+const MIN_LARGE_CONTRAST = 1.2;
+const MIN_HEADLINE_CONTRAST = 1.8;
+const MAX_NAME_LENGTH = 8;
 
 /** A crop can hold several rows, so its length per character also bounds the size. */
 function getCharacterSize({ box, text }: TextLine): number {
@@ -54,9 +58,13 @@ export function analyzeLayout(lines: TextLine[]): Layout {
   const maxNameSize = getMaxNameSize(lines);
   const legibleLines = lines.filter(({ confidence }) => confidence > MIN_LEGIBLE_CONFIDENCE);
   const wordSizes = legibleLines.filter(({ text }) => text.length > 1).map(getCharacterSize);
+  const smallPrint = legibleLines.filter(
+    ({ text, terms }) => terms.length > 0 || text.length > MAX_NAME_LENGTH,
+  );
+  const smallPrintSize = smallPrint.length > 0 ? Math.min(...smallPrint.map(getCharacterSize)) : 0;
   const minHeadlineSize = Math.max(
     MIN_SIMILAR_SIZE_RATIO * Math.max(...wordSizes),
-    MIN_HEADLINE_CONTRAST * Math.min(...wordSizes),
+    MIN_HEADLINE_CONTRAST * smallPrintSize,
   );
   const largeLines = legibleLines.filter((line) => getCharacterSize(line) > maxNameSize / 2);
   const focusCentrality = Math.max(0, ...largeLines.map(({ centrality }) => centrality));
@@ -68,6 +76,7 @@ export function analyzeLayout(lines: TextLine[]): Layout {
       relativeSize: Math.min(1, size / maxNameSize),
       offset: Math.max(0, focusCentrality - line.centrality) ** 2,
       isFragment,
+      isLarge: size > MIN_LARGE_CONTRAST * smallPrintSize,
       isHeadline: !line.isJoined && !isFragment && size > minHeadlineSize,
     };
   });

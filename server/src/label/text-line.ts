@@ -29,9 +29,14 @@ const findVocabulary = buildLexicon(VOCABULARY, {
     Math.max(MIN_TERM_EVIDENCE, MIN_TERM_EVIDENCE_RATIO * maxEvidence),
 });
 
+/** Prefers 純米 and 原酒, read exactly, to a longer 純米酒 that skips a character. */
+function getPriority({ evidence, maxEvidence }: Match<Term>): number {
+  return evidence - 0.3 * (maxEvidence - evidence);
+}
+
 function findTerms(glyphs: Glyph[]): Match<Term>[] {
   const matches = findVocabulary(glyphs).toSorted(
-    (first, second) => second.evidence - first.evidence,
+    (first, second) => getPriority(second) - getPriority(first),
   );
   const terms: Match<Term>[] = [];
   for (const match of matches) {

@@ -25,6 +25,11 @@ describe('grade', () => {
     ['特別|純米酒', 'tokubetsu_junmai'],
     ['純米酒|華やかな吟醸香', 'junmai'],
     ['純米吟醸|大吟醸にも劣らない香りです。', 'junmai_ginjo'],
+    ['別純米', 'tokubetsu_junmai'],
+    ['米大吟醸', 'junmai_daiginjo'],
+    ['純米吟', 'junmai_ginjo'],
+    ['純米 吟風', 'junmai'],
+    ['国産米大吟醸', 'daiginjo'],
     ['精米歩合35%', null],
     ['山本醸造株式会社', null],
   ])('%s → %s', (text, expected) => {

@@ -44,6 +44,10 @@ describe('an indexed brand', () => {
     expect(readLines(columns).brand).toBe('鳳凰美田');
   });
 
+  it('is found in two columns that were detected as two rows', () => {
+    expect(readLines([buildLine('美鳳'), buildLine('田凰', { y: 100 })]).brand).toBe('鳳凰美田');
+  });
+
   it("is found among the recognizer's alternatives", () => {
     expect(readLines([buildLine(['久', { 森: 0.8, 保: 0.1 }, '田'])]).brand).toBe('久保田');
   });
@@ -107,6 +111,10 @@ describe('a brand outside the index', () => {
       'unreadable',
     );
   });
+});
+
+it('does not suggest small print as a brand', () => {
+  expect(readFront(null, '純米酒', '妊娠中や授乳期の', 'お控えください').candidates).toEqual([]);
 });
 
 describe('brewery', () => {
@@ -185,12 +193,15 @@ describe('other things than sake', () => {
     ).toBe('not_sake');
   });
 
-  it.each(['Japanese Rice Wine', 'ワイン酵母仕込み', 'よく冷やすと白ワインに似た酸味が楽しめます'])(
-    'a sake that mentions %s is sake',
-    (text) => {
-      expect(readFront('八海山', '純米酒', text).outcome).toBe('read');
-    },
-  );
+  it.each([
+    'Japanese Rice Wine',
+    'distilled alcohol',
+    '寒梅酒造',
+    'ワイン酵母仕込み',
+    'よく冷やすと白ワインに似た酸味が楽しめます',
+  ])('a sake that mentions %s is sake', (text) => {
+    expect(readFront('八海山', '純米酒', text).outcome).toBe('read');
+  });
 });
 
 it('returns a valid reading for any text', () => {

@@ -1,6 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { extractBoxes } from '../../src/label/ocr/extract-boxes';
 import { decodeGlyphs } from '../../src/label/ocr/decode-glyphs';
+import { rereadUprightDigits } from '../../src/label/ocr/upright-digits';
+import { buildLine } from './fixtures';
 
 describe('extractBoxes', () => {
   const SIZE = 100;
@@ -51,5 +53,25 @@ describe('decodeGlyphs', () => {
 
   it('adds up the old and modern forms of a kanji', () => {
     expect(decodeFrames([0, 0, 0.75, 0.25])).toMatchObject([{ text: '龍', confidence: 1 }]);
+  });
+});
+
+describe('rereadUprightDigits', () => {
+  async function rereadColumn(turnedText, uprightText) {
+    const { glyphs, box } = buildLine(turnedText, { isVertical: true });
+    const result = await rereadUprightDigits(
+      glyphs,
+      box,
+      async () => buildLine(uprightText).glyphs,
+    );
+    return result.map(({ text }) => text).join('');
+  }
+
+  it('restores two digits that share a cell', async () => {
+    expect(await rereadColumn('精米歩合5%', '55')).toBe('精米歩合55%');
+  });
+
+  it('keeps digits that have a cell each', async () => {
+    expect(await rereadColumn('精米歩合60%', '8')).toBe('精米歩合60%');
   });
 });

@@ -68,6 +68,13 @@ describe('a drawn label', () => {
     });
   });
 
+  it('is unreadable with only a grade', async () => {
+    expect(await readPhoto(await drawLabel({ grade: '純米吟醸' }))).toMatchObject({
+      outcome: 'unreadable',
+      reading: { grade: 'junmai_ginjo', candidates: [] },
+    });
+  });
+
   it('is not sake when it names another drink', async () => {
     expect((await readPhoto(await drawLabel({ brand: '八海山', grade: '本格焼酎' }))).outcome).toBe(
       'not_sake',

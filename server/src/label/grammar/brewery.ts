@@ -17,9 +17,12 @@ function defineForm(source: string, weight: number): Form<string> {
 }
 
 const BREWERY_FORMS = [
-  defineForm(`${NAME_START}(${NAME_CHARACTER}{1,5}${BREWERY_SUFFIX})(?=\\s?${LEGAL_FORM})`, 1),
+  defineForm(`${NAME_START}(${NAME_CHARACTER}{2,5}${BREWERY_SUFFIX})(?=\\s?${LEGAL_FORM})`, 1),
   defineForm(`(?<=${LEGAL_FORM}\\s?)(${NAME_CHARACTER}{1,5}?${BREWERY_SUFFIX})`, 1),
-  defineForm(`${NAME_START}(${NAME_CHARACTER}{2,5})(?=\\s?${LEGAL_FORM})`, 0.9),
+  defineForm(
+    `${NAME_START}(${NAME_CHARACTER}{2,5})(?<!${BREWERY_SUFFIX})(?=\\s?${LEGAL_FORM})`,
+    0.9,
+  ),
   defineForm(`(?<=(?:^|製造者|[製醸]造元)\\W?${LEGAL_FORM}\\s?)(${NAME_CHARACTER}{2,4})$`, 0.8),
   defineForm(`^(${NAME_CHARACTER}{2,4}酒造[店場]?)$`, 0.8),
 ];

@@ -1,10 +1,11 @@
 import type { Grade } from '@kikicho/domain';
 import { findForms, type Finding } from './finding';
 
-const JUNMAI_PATTERN = /純米|jy?unmai/i;
-const DAIGINJO_PATTERN = /大吟醸|dai[\s-]?ginjy?o/i;
-const GINJO_PATTERN = /吟醸(?!香|酵母|造り|仕込)|ginjy?o/i;
-const TOKUBETSU_PATTERN = /特別|tokubetsu/i;
+// The edge of a bottle often hides a grade's first or last character: 米吟醸, 純米大吟, 別純米.
+const JUNMAI_PATTERN = /純米|(?<![産酒適])米(?=大?吟醸)|jy?unmai/i;
+const DAIGINJO_PATTERN = /大吟醸?|dai[\s-]?ginjy?o/i;
+const GINJO_PATTERN = /吟醸(?!香|酵母|造り|仕込)|(?<=純米)吟(?!醸|[風ぎの])|ginjy?o/i;
+const TOKUBETSU_PATTERN = /特別|別(?=純米)|tokubetsu/i;
 const HONJOZO_PATTERN = /(?<![日山松橋坂宮])本醸造(?!元|所|株式)|honjy?ou?zo/i;
 const FUTSU_PATTERN = /普通酒|futsuu?[\s-]?shu/i;
 const GRADE_WORD = [JUNMAI_PATTERN, DAIGINJO_PATTERN, GINJO_PATTERN, HONJOZO_PATTERN, FUTSU_PATTERN]

@@ -2,6 +2,7 @@ import { PREFECTURES } from '@kikicho/domain';
 
 const WORDS_BY_KIND = {
   grade: `純米大吟醸 純米吟醸 大吟醸 吟醸 吟醸酒 特別純米 純米 純米酒 特別本醸造 本醸造 普通酒
+    別純米 純米吟 純米大吟 米吟醸 米大吟醸
     junmaidaiginjo junmaiginjo tokubetsujunmai junmai daiginjo ginjo honjozo futsushu tokubetsu
     junmaidaiginjyo junmaiginjyo daiginjyo ginjyo honjyozo jyunmai`,
   category: '日本酒 清酒 sake 酒造 shuzo',
@@ -19,7 +20,7 @@ const WORDS_BY_KIND = {
     醸造 謹醸 登録商標 商標 国産 品目 非公開 要冷蔵 限定品 限定 季節限定 数量限定 特別 特撰 上撰 特選 手造り
     仕込 使用 酵母 蔵元 創業 金賞受賞 未成年者 飲酒 お酒 二十歳 alcohol brewery brewing imported product
     japanese japan since premium limited`,
-  otherDrink: `焼酎 本格焼酎 泡盛 リキュール 梅酒 うめ酒 ゆず酒 柚子酒 果実酒 ウイスキー ウヰスキー ワイン ビール
+  otherDrink: `焼酎 本格焼酎 泡盛 リキュール 梅酒 うめ酒 ゆず酒 柚子酒 果実酒 果実のお酒 ウイスキー ウヰスキー ワイン ビール
     発泡酒 麦芽 スピリッツ ブランデー 本みりん 酸化防止剤 shochu awamori umeshu liqueur whisky whiskey
     bourbon singlemalt distillery distilled vodka brandy beer lager wine winery chateau cabernet
     chardonnay sauvignon pinotnoir champagne appellation denominazione`,

@@ -18,8 +18,10 @@ export interface Mention extends BrandSpelling {
 type BrandMatch = Match<BrandSpelling>;
 
 // Length alone must not outweigh misread characters: a similar name could be outside the index.
-const FULL_WEIGHT_EVIDENCE = 14;
+const FULL_WEIGHT_EVIDENCE = 13.5;
 const EXCESS_EVIDENCE_DISCOUNT = 0.5;
+// Among a thousand names and many crops, a near miss arises by chance far more often than a hit.
+const MAX_INEXACT_READING_COST = 1.2;
 const ADJACENT_LETTER_COST = 3.5;
 const SMALL_TEXT_WEIGHT = 1.5;
 const OFF_CENTER_COST = 8;
@@ -82,13 +84,15 @@ function listPlausibleMatches(line: TextLine, index: CatalogIndex): BrandMatch[]
 export function findMentions(lines: TextLine[], layout: Layout, index: CatalogIndex): Mention[] {
   return lines.flatMap((line) =>
     listPlausibleMatches(line, index).map((match) => {
+      const readingLoss = match.maxEvidence - match.evidence;
       const score =
-        match.evidence +
+        match.evidence -
+        Math.min(MAX_INEXACT_READING_COST, readingLoss) +
         scoreContext(line, match, layout(line)) -
         EXCESS_EVIDENCE_DISCOUNT * Math.max(0, match.maxEvidence - FULL_WEIGHT_EVIDENCE) -
         OFF_CENTER_COST * layout(line).offset -
         (line.isJoined ? JOINED_LINE_COST : 0);
-      return { ...match.entry, line, score, readingLoss: match.maxEvidence - match.evidence };
+      return { ...match.entry, line, score, readingLoss };
     }),
   );
 }

@@ -21,15 +21,16 @@ export interface Identification {
 }
 
 // Scores are in nats.
-const MIN_CANDIDATE_SCORE = 3;
-const MIN_PLAUSIBLE_SCORE = 8;
-const MIN_CERTAIN_SCORE = 10;
+const MIN_CANDIDATE_SCORE = 4;
+const MIN_CANDIDATE_SCORE_RATIO = 0.6;
+const MIN_PLAUSIBLE_SCORE = 8.5;
+const MIN_CERTAIN_SCORE = 9.5;
 const MIN_CERTAIN_BREWERY_SCORE = 11.5;
 const MIN_CONFIDENT_SCORE = 12;
 const MIN_CERTAIN_MARGIN = 2.5;
 const MIN_PRINTED_BREWERY_MARGIN = 0.9;
 const MIN_PREFECTURE_MARGIN = 0.85;
-const SCORE_OF_CLEAR_PRINT = 6;
+const SCORE_OF_CLEAR_PRINT = 7;
 const MAX_CANDIDATE_COUNT = 3;
 
 function getSharedValue<Value>(values: Value[]): Value | null {
@@ -86,7 +87,9 @@ function listCandidates(ranked: RankedBrand[], printed: PrintedBrand[], maker: M
       score: SCORE_OF_CLEAR_PRINT * Math.sqrt(name.support),
     }))
     .filter(({ score }) => score >= MIN_CANDIDATE_SCORE);
+  const minScore = MIN_CANDIDATE_SCORE_RATIO * Math.min(ranked[0]?.score ?? 0, MIN_CONFIDENT_SCORE);
   return [...indexed, ...unindexed]
+    .filter(({ score }) => score >= minScore)
     .sort((first, second) => second.score - first.score)
     .slice(0, MAX_CANDIDATE_COUNT)
     .map(({ brand }) => brand);
@@ -99,7 +102,7 @@ export function identifyBrand(
 ): Identification {
   const printedMaker = readPrintedMaker(lines);
   const printed = rankPrintedBrands(lines, layout);
-  const ranked = rankBrands(findMentions(lines, layout, index), printedMaker);
+  const ranked = rankBrands(findMentions(lines, layout, index), printedMaker, printed[0]);
   const leaders = listLeaders(ranked);
   const maker = {
     brewery: getSharedValue(leaders.map(({ brand }) => brand.brewery)) ?? printedMaker.brewery,

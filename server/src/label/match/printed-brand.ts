@@ -9,14 +9,16 @@ export interface PrintedBrand extends Vote<string> {
   isClear: boolean;
 }
 
+// A lone character is usually an emblem.
 const NAME_PATTERN =
-  /^(?:[\p{sc=Han}\p{sc=Hiragana}][\p{sc=Han}\p{sc=Hiragana}ノヶ・]{0,7}|[\p{sc=Katakana}ー・]{3,9}|[A-Z][A-Za-z ]{3,15})$/u;
+  /^(?:[\p{sc=Han}\p{sc=Hiragana}][\p{sc=Han}\p{sc=Hiragana}ノヶ・]{1,7}|[\p{sc=Katakana}ー・]{3,9}|[A-Z][A-Za-z ]{3,15})$/u;
 const VOCABULARY_FRAGMENT_PATTERN = /[純吟醸釀造社酵濾]/;
 const MIN_RELATIVE_SIZE = 0.3;
 // Boxes around brush characters vary this much in tightness.
 const FULL_RELATIVE_SIZE = 0.65;
-const WEAK_FORM_WEIGHT = 0.4;
-const MIN_CLEAR_SUPPORT = 0.75;
+// Most joined lines are unrelated neighbours.
+const JOINED_LINE_WEIGHT = 0.4;
+const MIN_CLEAR_SUPPORT = 0.82;
 const MIN_CLEAR_MARGIN = 0.9;
 
 /** Returns the longest run of glyphs that is not vocabulary. */
@@ -36,12 +38,11 @@ function castVotes(line: TextLine, layout: Layout) {
     .join('')
     .trim();
   if (!NAME_PATTERN.test(value) || VOCABULARY_FRAGMENT_PATTERN.test(value)) return [];
-  const { relativeSize, offset, isHeadline } = layout(line);
-  if (relativeSize < MIN_RELATIVE_SIZE) return [];
+  const { relativeSize, offset, isLarge, isHeadline } = layout(line);
+  if (!isLarge || relativeSize < MIN_RELATIVE_SIZE) return [];
 
   const confidence = glyphs.reduce((product, glyph) => product * glyph.confidence, 1);
-  // A lone character is usually an emblem, and most joined lines are unrelated neighbours.
-  const formWeight = value.length === 1 || line.isJoined ? WEAK_FORM_WEIGHT : 1;
+  const formWeight = line.isJoined ? JOINED_LINE_WEIGHT : 1;
   const sizeWeight = isFullWidth(value)
     ? Math.min(1, relativeSize / FULL_RELATIVE_SIZE)
     : relativeSize;

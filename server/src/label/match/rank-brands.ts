@@ -2,6 +2,7 @@ import type { BrandInput } from '@kikicho/domain';
 import { groupBy } from '../collections';
 import type { Maker } from './build-identity';
 import type { Mention } from './find-mentions';
+import type { PrintedBrand } from './printed-brand';
 
 export interface RankedBrand {
   brand: BrandInput;
@@ -15,10 +16,11 @@ export interface RankedBrand {
 
 // Some brand reaches about this score on any label, so a further mention adds only its excess.
 const CHANCE_SCORE = 3.5;
-const REPEATED_READING_WEIGHT = 0.2;
+const REPEATED_READING_WEIGHT = 0.12;
 const MAX_REPEATED_READING_COUNT = 2;
 const ADDRESS_EVIDENCE = 3;
 const OTHER_BREWERY_COST = 4;
+const LONGER_NAME_COST = 2;
 
 function compareScores(first: { score: number }, second: { score: number }): number {
   return second.score - first.score;
@@ -58,8 +60,20 @@ function scoreMaker(brand: BrandInput, mentions: Mention[], printedMaker: Maker)
   );
 }
 
+/** A headline that contains the brand's name and goes on may be another brand. */
+function getLongerNameCost(brand: BrandInput, printedBrand?: PrintedBrand): number {
+  if (!printedBrand || printedBrand.value.length <= brand.name.length) return 0;
+  return printedBrand.value.includes(brand.name)
+    ? LONGER_NAME_COST * Math.min(1, printedBrand.support)
+    : 0;
+}
+
 /** Ranks the mentioned brands by how well their spellings, brewery and prefecture fit the label. */
-export function rankBrands(allMentions: Mention[], printedMaker: Maker): RankedBrand[] {
+export function rankBrands(
+  allMentions: Mention[],
+  printedMaker: Maker,
+  printedBrand?: PrintedBrand,
+): RankedBrand[] {
   const sortedMentions = allMentions.filter(({ score }) => score > 0).sort(compareScores);
   return [...groupBy(sortedMentions, ({ brand }) => brand)]
     .map(([brand, brandMentions]) => {
@@ -70,7 +84,10 @@ export function rankBrands(allMentions: Mention[], printedMaker: Maker): RankedB
         brand,
         mentions,
         isNamed,
-        score: mentionScore + scoreMaker(brand, mentions, printedMaker),
+        score:
+          mentionScore +
+          scoreMaker(brand, mentions, printedMaker) -
+          getLongerNameCost(brand, printedBrand),
       };
     })
     .sort(compareScores);

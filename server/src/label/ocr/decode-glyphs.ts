@@ -5,12 +5,13 @@ interface Peak {
   alternatives: Map<string, number>;
   bestCharacter: string;
   blankProbability: number;
+  position: number;
 }
 
 const MIN_CHARACTER_PROBABILITY = 0.0002;
 const MAX_BLANK_PROBABILITY = 0.97;
 
-function readFrame(frame: Float32Array, classes: string[]): Peak | null {
+function readFrame(frame: Float32Array, classes: string[], position: number): Peak | null {
   const blankProbability = frame[0] ?? 1;
   if (blankProbability > MAX_BLANK_PROBABILITY) return null;
   const alternatives = new Map<string, number>();
@@ -22,7 +23,7 @@ function readFrame(frame: Float32Array, classes: string[]): Peak | null {
     if (probability > (alternatives.get(bestCharacter) ?? 0)) bestCharacter = character;
     alternatives.set(character, probability);
   }
-  return { alternatives, bestCharacter, blankProbability };
+  return { alternatives, bestCharacter, blankProbability, position };
 }
 
 /** A full-width character spans several frames, so two cannot lie in adjacent ones. */
@@ -42,7 +43,8 @@ export function decodeGlyphs(frames: Float32Array, classes: string[]): Glyph[] {
   const peaks: Peak[] = [];
   let peak: Peak | null = null;
   for (let offset = 0; offset < frames.length; offset += classes.length) {
-    const frame = readFrame(frames.subarray(offset, offset + classes.length), classes);
+    const position = (offset + classes.length / 2) / frames.length;
+    const frame = readFrame(frames.subarray(offset, offset + classes.length), classes, position);
     if (peak && frame && isSameCharacter(peak.bestCharacter, frame.bestCharacter)) {
       extendPeak(peak, frame);
       // A frame that is mostly blank ends the character, so that 55 is not read as 5.
@@ -52,7 +54,5 @@ export function decodeGlyphs(frames: Float32Array, classes: string[]): Glyph[] {
       if (frame) peaks.push(frame);
     }
   }
-  return peaks.map(({ alternatives, blankProbability }) =>
-    buildGlyph([...alternatives], blankProbability),
-  );
+  return peaks.map(({ alternatives, ...placement }) => buildGlyph([...alternatives], placement));
 }

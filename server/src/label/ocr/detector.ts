@@ -2,28 +2,14 @@ import { getArea, toPhotoPoint, type Box } from './box';
 import { extractBoxes } from './extract-boxes';
 import { loadModel } from './onnx-model';
 import type { Photo } from './photo';
-import { sampleBox, type ModelInput } from './sample-box';
+import { sampleBox } from './sample-box';
 
 /** Finds the text lines in `region`, which is first resampled to about `pixelCount` pixels. */
 export type DetectText = (photo: Photo, region: Box, pixelCount: number) => Promise<Box[]>;
 
 const INPUT_SIZE_MULTIPLE = 32;
-const CHANNEL_STATISTICS = [
-  { mean: 0.485, deviation: 0.229 },
-  { mean: 0.456, deviation: 0.224 },
-  { mean: 0.406, deviation: 0.225 },
-];
-
-/** The detector was trained on inputs standardized with ImageNet's channel statistics. */
-function standardizeInput(input: ModelInput): ModelInput {
-  const planeSize = input.width * input.height;
-  CHANNEL_STATISTICS.forEach(({ mean, deviation }, channel) => {
-    for (let index = channel * planeSize; index < (channel + 1) * planeSize; index++) {
-      input.values[index] = (((input.values[index] ?? 0) + 1) / 2 - mean) / deviation;
-    }
-  });
-  return input;
-}
+// The detector was trained with ImageNet's pixel statistics.
+const PIXEL_STATISTICS = { mean: 114.5, deviation: 57.6 };
 
 export async function loadDetector(modelPath: string): Promise<DetectText> {
   const runModel = await loadModel(modelPath);
@@ -34,8 +20,8 @@ export async function loadDetector(modelPath: string): Promise<DetectText> {
     const width = toInputSize(region.length);
     const height = toInputSize(region.thickness);
     const sampledRegion = { ...region, length: width * pixelSize, thickness: height * pixelSize };
-    const input = sampleBox(photo, sampledRegion, width, height);
-    const { data } = await runModel(standardizeInput(input));
+    const input = sampleBox(photo, sampledRegion, { width, height, ...PIXEL_STATISTICS });
+    const { data } = await runModel(input);
     return extractBoxes(data, width).map((box) => ({
       ...toPhotoPoint(region, (box.x - width / 2) * pixelSize, (box.y - height / 2) * pixelSize),
       length: box.length * pixelSize,

@@ -12,6 +12,8 @@ export interface Glyph {
   likelyKeys: string[];
   /** The probability that there is no character here. */
   blankProbability: number;
+  /** From 0 at the start of the crop to 1 at its end. */
+  position: number;
 }
 
 const MIN_LIKELY_PROBABILITY = 0.02;
@@ -32,7 +34,7 @@ export function toMatchKey(text: string): string {
 
 export function buildGlyph(
   alternatives: [character: string, probability: number][],
-  blankProbability = 0,
+  { blankProbability = 0, position = 0 } = {},
 ): Glyph {
   const sortedAlternatives = alternatives.toSorted((first, second) => second[1] - first[1]);
   const probabilities = new Map<string, number>();
@@ -50,6 +52,7 @@ export function buildGlyph(
     probabilities,
     likelyKeys,
     blankProbability,
+    position,
   };
 }
 

@@ -30,13 +30,15 @@ function halveBitmap(source: Bitmap): Bitmap {
   const height = source.height >> 1;
   const pixels = new Uint8Array(width * height * 3);
   const stride = source.width * 3;
-  const sumPair = (offset: number) =>
-    (source.pixels[offset] ?? 0) + (source.pixels[offset + 3] ?? 0);
-  for (let y = 0, target = 0; y < height; y++) {
+  const sourcePixels = source.pixels;
+  for (let y = 0; y < height; y++) {
     for (let x = 0; x < width; x++) {
       for (let channel = 0; channel < 3; channel++) {
-        const offset = 2 * y * stride + 6 * x + channel;
-        pixels[target++] = (sumPair(offset) + sumPair(offset + stride) + 2) >> 2;
+        const upper = 2 * y * stride + 6 * x + channel;
+        const lower = upper + stride;
+        const upperSum = (sourcePixels[upper] ?? 0) + (sourcePixels[upper + 3] ?? 0);
+        const lowerSum = (sourcePixels[lower] ?? 0) + (sourcePixels[lower + 3] ?? 0);
+        pixels[3 * (y * width + x) + channel] = (upperSum + lowerSum + 2) >> 2;
       }
     }
   }

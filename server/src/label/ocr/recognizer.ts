@@ -12,6 +12,7 @@ export type RecognizeText = (photo: Photo, box: Box, stretch?: number) => Promis
 const INPUT_HEIGHT = 48;
 const MAX_INPUT_WIDTH = 1280;
 const FRAME_WIDTH = 8;
+const PIXEL_STATISTICS = { mean: 127.5, deviation: 127.5 };
 
 export async function loadRecognizer(
   modelPath: string,
@@ -25,7 +26,8 @@ export async function loadRecognizer(
     const idealWidth = (INPUT_HEIGHT * stretch * box.length) / box.thickness;
     const clampedWidth = Math.max(INPUT_HEIGHT, Math.min(MAX_INPUT_WIDTH, idealWidth));
     const width = Math.round(clampedWidth / FRAME_WIDTH) * FRAME_WIDTH;
-    const { data, dims } = await runModel(sampleBox(photo, box, width, INPUT_HEIGHT));
+    const input = sampleBox(photo, box, { width, height: INPUT_HEIGHT, ...PIXEL_STATISTICS });
+    const { data, dims } = await runModel(input);
     return decodeGlyphs(data, classes.slice(0, dims.at(-1)));
   };
 }

@@ -1,51 +1,75 @@
 import type { Box } from './box';
 import type { Photo } from './photo';
 
-/** Planar BGR scaled to ±1, the input layout of PP-OCR models. */
+/** Planar BGR, the input layout of PP-OCR models. */
 export interface ModelInput {
   values: Float32Array;
   width: number;
   height: number;
 }
 
-/** Converts to pixel-centre coordinates that leave room for the next pixel. */
-function clampCoordinate(coordinate: number, size: number): number {
-  return Math.max(0, Math.min(size - 1.01, coordinate - 0.5));
+export interface InputFormat {
+  width: number;
+  height: number;
+  /** Each 8-bit value becomes `(value - mean) / deviation`. */
+  mean: number;
+  deviation: number;
 }
 
+// Prefers a slightly too small mipmap to one that aliases.
+const MIPMAP_BIAS = 0.3;
+
 /** Resamples `box` bilinearly, its reading direction left to right. Edge pixels repeat outwards. */
-export function sampleBox(photo: Photo, box: Box, width: number, height: number): ModelInput {
-  const alongStep = box.length / width;
-  const acrossStep = box.thickness / height;
-  const idealLevel = Math.floor(Math.log2(Math.min(alongStep, acrossStep)) + 0.3);
+export function sampleBox(photo: Photo, box: Box, format: InputFormat): ModelInput {
+  const { width, height, mean, deviation } = format;
+  const minStep = Math.min(box.length / width, box.thickness / height);
+  const idealLevel = Math.floor(Math.log2(minStep) + MIPMAP_BIAS);
   const level = Math.max(0, Math.min(photo.mipmaps.length, idealLevel));
-  const { pixels, width: sourceWidth, height: sourceHeight } = photo.mipmaps[level - 1] ?? photo;
+  const source = photo.mipmaps[level - 1] ?? photo;
+  const { pixels } = source;
   const scale = 2 ** -level;
-  const cos = Math.cos(box.angle);
-  const sin = Math.sin(box.angle);
-  const stride = sourceWidth * 3;
-  const planeSize = width * height;
-  const values = new Float32Array(3 * planeSize);
-  const interpolateRow = (offset: number, weight: number) =>
-    (pixels[offset] ?? 0) * (1 - weight) + (pixels[offset + 3] ?? 0) * weight;
+  const cos = Math.cos(box.angle) * scale;
+  const sin = Math.sin(box.angle) * scale;
+  const maxX = source.width - 1.01;
+  const maxY = source.height - 1.01;
+  const stride = source.width * 3;
+  const values = new Float32Array(3 * width * height);
+
+  const centerXs = new Float64Array(width);
+  const centerYs = new Float64Array(width);
+  for (let column = 0; column < width; column++) {
+    const position = (2 * column + 1) / width - 1;
+    const along = (position * box.length) / 2;
+    const across = (box.bend ?? 0) * (position ** 2 - 1 / 3);
+    centerXs[column] = box.x * scale + along * cos - across * sin - 0.5;
+    centerYs[column] = box.y * scale + along * sin + across * cos - 0.5;
+  }
 
   for (let row = 0; row < height; row++) {
+    const across = ((row + 0.5) / height - 0.5) * box.thickness;
     for (let column = 0; column < width; column++) {
-      const along = (column + 0.5) * alongStep - box.length / 2;
-      const curveOffset = (box.bend ?? 0) * (((2 * along) / box.length) ** 2 - 1 / 3);
-      const across = (row + 0.5) * acrossStep - box.thickness / 2 + curveOffset;
-      const x = clampCoordinate((box.x + along * cos - across * sin) * scale, sourceWidth);
-      const y = clampCoordinate((box.y + along * sin + across * cos) * scale, sourceHeight);
-      const left = Math.floor(x);
-      const top = Math.floor(y);
+      const x = clampCoordinate((centerXs[column] ?? 0) - across * sin, maxX);
+      const y = clampCoordinate((centerYs[column] ?? 0) + across * cos, maxY);
+      const rightWeight = x - (x | 0);
+      const lowerWeight = y - (y | 0);
+      const offset = (y | 0) * stride + (x | 0) * 3;
       for (let channel = 0; channel < 3; channel++) {
-        const offset = top * stride + left * 3 + channel;
-        const upper = interpolateRow(offset, x - left);
-        const lower = interpolateRow(offset + stride, x - left);
-        const value = upper + (lower - upper) * (y - top);
-        values[(2 - channel) * planeSize + row * width + column] = value / 127.5 - 1;
+        const upper = interpolatePixels(pixels, offset + channel, rightWeight);
+        const lower = interpolatePixels(pixels, offset + channel + stride, rightWeight);
+        const value = upper + (lower - upper) * lowerWeight;
+        values[((2 - channel) * height + row) * width + column] = (value - mean) / deviation;
       }
     }
   }
   return { values, width, height };
+}
+
+function clampCoordinate(coordinate: number, max: number): number {
+  if (coordinate < 0) return 0;
+  return coordinate > max ? max : coordinate;
+}
+
+function interpolatePixels(pixels: Uint8Array, offset: number, rightWeight: number): number {
+  const left = pixels[offset] ?? 0;
+  return left + ((pixels[offset + 3] ?? 0) - left) * rightWeight;
 }

@@ -1,6 +1,7 @@
-import { getCoveredFraction, getSimilarity, reverseBox, type Box } from '../ocr/box';
+import { getArea, getCoveredFraction, getSimilarity, reverseBox, type Box } from '../ocr/box';
 import type { OcrEngine } from '../ocr/engine';
 import type { Photo } from '../ocr/photo';
+import { rereadUprightDigits } from '../ocr/upright-digits';
 import { buildTextLine, type TextLine } from '../text-line';
 
 /** One way to crop a line for the recognizer. */
@@ -12,6 +13,10 @@ export interface Crop {
 const MAX_BOXES_PER_DETECTION = 48;
 const MIN_DUPLICATE_SIMILARITY = 0.9;
 const MIN_CLEAR_CONFIDENCE = 0.93;
+const MIN_CLEAR_PROSE_CONFIDENCE = 0.8;
+const MIN_PROSE_LENGTH = 14;
+const MIN_LEGIBLE_THICKNESS = 6;
+const MIN_LONE_CHARACTER_FRACTION = 0.04;
 const MAX_ILLEGIBLE_CONFIDENCE = 0.7;
 const MIN_LONG_ASPECT_RATIO = 5;
 const MAX_FAILED_REVERSAL_COUNT = 1;
@@ -34,7 +39,7 @@ export class PhotoScan {
   async readRegion(region: Box, pixelCount: number): Promise<void> {
     const boxes = await this.engine.detectText(this.photo, region, pixelCount);
     const newBoxes = boxes
-      .filter((box) => !this.isClearlyRead(box))
+      .filter((box) => !this.isSpeck(box) && !this.isClearlyRead(box))
       .sort((first, second) => second.length - first.length)
       .slice(0, MAX_BOXES_PER_DETECTION);
     for (const box of newBoxes) await this.readEitherWayUp(box);
@@ -68,7 +73,10 @@ export class PhotoScan {
 
   private async recognizeCrop(crop: Crop): Promise<TextLine> {
     this.crops.push(crop);
-    const glyphs = await this.engine.recognizeText(this.photo, crop.box, crop.stretch);
+    const recognizeBox = (box: Box, stretch?: number) =>
+      this.engine.recognizeText(this.photo, box, stretch);
+    const turnedGlyphs = await recognizeBox(crop.box, crop.stretch);
+    const glyphs = await rereadUprightDigits(turnedGlyphs, crop.box, recognizeBox);
     return buildTextLine(glyphs, crop.box, 1 - Math.abs(crop.box.x / this.frame.x - 1));
   }
 
@@ -85,10 +93,19 @@ export class PhotoScan {
     );
   }
 
+  /** A lone character matters only when it is large enough to be part of a name. */
+  private isSpeck({ length, thickness }: Box): boolean {
+    const minLoneCharacterSize = MIN_LONE_CHARACTER_FRACTION * Math.sqrt(getArea(this.frame));
+    return thickness < (length < 1.2 * thickness ? minLoneCharacterSize : MIN_LEGIBLE_THICKNESS);
+  }
+
   private isClearlyRead(box: Box): boolean {
     return this.lines.some(
       (line) =>
-        line.confidence > MIN_CLEAR_CONFIDENCE &&
+        line.confidence >
+          (line.text.length < MIN_PROSE_LENGTH
+            ? MIN_CLEAR_CONFIDENCE
+            : MIN_CLEAR_PROSE_CONFIDENCE) &&
         line.box.thickness < 1.5 * box.thickness &&
         box.length < line.box.length + box.thickness / 2 &&
         getCoveredFraction(box, line.box) > 0.75,

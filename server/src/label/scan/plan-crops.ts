@@ -1,4 +1,3 @@
-import { getMaxNameSize } from '../layout';
 import {
   encloseBoxes,
   getArea,
@@ -13,104 +12,73 @@ import type { TextLine } from '../text-line';
 import type { Crop } from './photo-scan';
 
 const MAX_HEADLINE_COUNT = 3;
-const MAX_SMALL_PRINT_COUNT = 6;
-const DETAIL_HINT_PATTERN = /[純吟醸精歩割%度]|アルコ|年月|\d[.,]|nmai|ginj|alc/i;
+const MAX_HEADLINE_ASPECT_RATIO = 7;
+const MIN_HEADLINE_THICKNESS_RATIO = 0.4;
+// The share of a box's thickness that is margin, on each side.
+const BOX_MARGIN = 0.14;
+const MAX_BLOCK_ASPECT_RATIO = 2;
+const MAX_DETAIL_LINE_COUNT = 5;
+const DETAIL_HINT_PATTERN = /[純吟精歩割]|本醸|\d[%度.,]|度以|アルコ|年月|nmai|ginj|alc/i;
 
-/** Returns the upright part of `frame` that holds the text found so far, with room for more. */
-export function findLabelRegion(lines: TextLine[], frame: Box): Box {
-  const legibleLines = lines.filter(({ text, confidence }) => text.length * confidence > 0.7);
-  if (legibleLines.length === 0) return frame;
-  const bounds = encloseBoxes(
-    legibleLines.map(({ box }) => box),
-    0,
-  );
-  const padding = Math.max(
-    0.9 * Math.max(...legibleLines.map(({ box }) => box.thickness)),
-    0.1 * Math.sqrt(getArea(frame)),
-  );
-  const left = Math.max(0, bounds.x - bounds.length / 2 - padding);
-  const right = Math.min(frame.length, bounds.x + bounds.length / 2 + padding);
-  const top = Math.max(0, bounds.y - bounds.thickness / 2 - padding);
-  const bottom = Math.min(frame.thickness, bounds.y + bounds.thickness / 2 + padding);
-  return {
-    x: (left + right) / 2,
-    y: (top + bottom) / 2,
-    length: right - left,
-    thickness: bottom - top,
-    angle: 0,
-  };
-}
-
-function dropOverlappingBoxes(boxes: Box[]): Box[] {
-  return boxes.filter(
-    (box, index) => !boxes.slice(0, index).some((other) => getSimilarity(box, other) > 0.6),
-  );
+function listDistinctBoxes(lines: TextLine[], maxCount: number): Box[] {
+  const boxes: Box[] = [];
+  for (const { box } of lines) {
+    if (!boxes.some((other) => getSimilarity(box, other) > 0.6)) boxes.push(box);
+  }
+  return boxes.slice(0, maxCount);
 }
 
 function scaleBox(box: Box, lengthFactor: number, thicknessFactor: number): Box {
   return { ...box, length: box.length * lengthFactor, thickness: box.thickness * thicknessFactor };
 }
 
-/** The detector sees two short columns as one block, or as rows. */
-function splitIntoColumns(block: Box): Crop[] {
-  const column = encloseBoxes([block], QUARTER_TURN);
-  return [-0.2, 0.2].map((offset) => ({
-    box: { ...scaleBox(column, 1, 0.54), ...toPhotoPoint(column, 0, offset * column.thickness) },
-    stretch: 1,
+/** Reads the cluster around `largest` as one column and as two, which the detector confuses. */
+function planBlockCrops(largest: Box, headlines: TextLine[]): Crop[] {
+  const surroundings = padBox(largest, 2 * BOX_MARGIN * largest.thickness);
+  const inkBoxes = headlines
+    .filter(({ box }) => getCoveredFraction(box, surroundings) > 0.1)
+    .map(({ box }) => padBox(box, -BOX_MARGIN * box.thickness));
+  const block = padBox(encloseBoxes(inkBoxes, QUARTER_TURN), BOX_MARGIN * largest.thickness);
+  const columnOffsets = block.length < MAX_BLOCK_ASPECT_RATIO * block.thickness ? [-0.2, 0.2] : [];
+  const columns = columnOffsets.map((offset) => ({
+    ...scaleBox(block, 1, 0.54),
+    ...toPhotoPoint(block, 0, offset * block.thickness),
   }));
+  return [{ box: block, stretch: 1.4 }, ...columns.map((box) => ({ box, stretch: 1 }))];
 }
 
-/** Brush characters vary in height and spill out of their box, so each gets several crops. */
+/** Brush characters vary in height and spill out of their box, so each line gets several crops. */
 export function planHeadlineCrops(lines: TextLine[]): Crop[] {
-  const boxes = lines
-    .filter(({ terms }) => terms.length === 0)
-    .sort(
-      (first, second) =>
-        getArea(second.box) * second.centrality - getArea(first.box) * first.centrality,
+  const getProminence = ({ box, centrality }: TextLine) => getArea(box) * centrality;
+  const nameLines = lines
+    .filter(
+      ({ terms, box }) =>
+        terms.length === 0 && box.length < MAX_HEADLINE_ASPECT_RATIO * box.thickness,
     )
-    .map(({ box }) => box);
-  const [largest] = boxes;
+    .sort((first, second) => getProminence(second) - getProminence(first));
+  const largest = nameLines[0]?.box;
   if (!largest) return [];
 
-  const headlines = boxes.filter((box) => box.thickness > 0.4 * getMaxNameSize(lines));
-  const surroundings = padBox(largest, 0.3 * largest.thickness);
-  const block = encloseBoxes(
-    [
-      largest,
-      ...headlines.filter(
-        (box) =>
-          box.thickness > 0.45 * largest.thickness && getCoveredFraction(box, surroundings) > 0.1,
-      ),
-    ].map((box) => padBox(box, -0.15 * box.thickness)),
-    QUARTER_TURN,
+  const headlines = nameLines.filter(
+    ({ box }) => box.thickness > MIN_HEADLINE_THICKNESS_RATIO * largest.thickness,
   );
-  const paddedBlock = padBox(block, 0.12 * largest.thickness);
-  return [
-    ...dropOverlappingBoxes(headlines)
-      .slice(0, MAX_HEADLINE_COUNT)
-      .flatMap((box) => [
-        { box: scaleBox(box, 1.1, 1), stretch: 1.5 },
-        { box: scaleBox(box, 1.05, 0.8), stretch: 0.65 },
-        { box: scaleBox(box, 1.35, 1.2), stretch: 1.2 },
-      ]),
-    { box: paddedBlock, stretch: 1.4 },
-    ...(block.length < 2 * block.thickness ? splitIntoColumns(paddedBlock) : []),
-  ];
+  const lineCrops = listDistinctBoxes(nameLines, MAX_HEADLINE_COUNT).flatMap((box) => [
+    { box: scaleBox(box, 1.4, 1.1), stretch: 0.7 },
+    { box: scaleBox(box, 1.1, 0.9), stretch: 1.25 },
+  ]);
+  return [...lineCrops, ...planBlockCrops(largest, headlines)];
 }
 
 /** Lengthens each crop to reach a clipped word, and undoes foreshortening at the bottle's edge. */
 export function planDetailCrops(lines: TextLine[]): Crop[] {
-  const boxes = lines
+  const hintLines = lines
     .filter(({ text }) => DETAIL_HINT_PATTERN.test(text))
-    .sort((first, second) => second.confidence - first.confidence)
-    .map(({ box }) => box);
-  return dropOverlappingBoxes(boxes)
-    .slice(0, MAX_SMALL_PRINT_COUNT)
-    .flatMap((box) => [
-      { box: { ...box, length: box.length + 3 * box.thickness }, stretch: 1.4 },
-      {
-        box: { ...box, length: box.length + 3 * box.thickness, thickness: 0.75 * box.thickness },
-        stretch: 0.8,
-      },
-    ]);
+    .sort((first, second) => second.confidence - first.confidence);
+  return listDistinctBoxes(hintLines, MAX_DETAIL_LINE_COUNT).flatMap((box) => {
+    const lengthFactor = 1 + (2 * box.thickness) / box.length;
+    return [
+      { box: scaleBox(box, lengthFactor, 1), stretch: 1.3 },
+      { box: scaleBox(box, lengthFactor, 0.75), stretch: 0.75 },
+    ];
+  });
 }
