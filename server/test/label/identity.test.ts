@@ -57,6 +57,17 @@ describe('an indexed brand', () => {
     expect(readLines(lines).brand).toBe('獺祭');
   });
 
+  it('is only suggested when two bottles are equally central', () => {
+    const lines = [
+      buildLine('鳳凰美田', { x: -400, centrality: 0.6 }),
+      buildLine('獺祭', { x: 400, centrality: 0.6 }),
+    ];
+    expect(readLines(lines)).toMatchObject({
+      outcome: 'unreadable',
+      candidates: [{ brand: '鳳凰美田' }, { brand: '獺祭' }],
+    });
+  });
+
   it('is only suggested when a character is illegible', () => {
     const reading = readLines([buildLine(['八', { 毎: 0.3 }, '山']), gradeLine]);
     expect(reading).toMatchObject({ outcome: 'unreadable', brand: null, grade: 'junmai_ginjo' });

@@ -15,6 +15,19 @@ const OTHER_HEADING_PATTERN =
 const DIGIT = '[\\d〇一二三四五六七八九十]';
 const SEPARATOR = '(?:\\s?[.,/年・-]\\s*|\\s)';
 const MONTH = `(${DIGIT}{1,2})(?!${DIGIT}|\\s?(?:[%度°l]|ml|by))`;
+const YEAR_FIRST_PATTERN = new RegExp(`(?<!\\d-?)(${DIGIT}{4})${SEPARATOR}${MONTH}`, 'gi');
+const MONTH_FIRST_PATTERN = /(?<!\d)(\d\d?)[./](20\d\d)(?!\d)/g;
+const ERA = '(令和|平成|(?<![a-z])[rh])\\.?\\s?';
+const ERA_PATTERN = new RegExp(`${ERA}(元|${DIGIT}{1,3})${SEPARATOR}${MONTH}`, 'gi');
+const HEADED_PATTERNS = [
+  new RegExp(
+    `(?<=^|[^\\p{L}\\p{N}+-]|[月日])(?<!度\\W{0,2}|\\d[.,/]\\s?)(\\d\\d?)${SEPARATOR}${MONTH}`,
+    'giu',
+  ),
+  /(?<!\d)(20\d\d)(\d\d)(?!\d)/g,
+];
+// A decimal number looks like a short date, so without a heading it needs a day or a lot letter.
+const STAMP_PATTERN = /^'?(\d\d?)\.\s?(\d\d?)\.\s?(?:\d\d?|[A-Z]{1,2})$/g;
 
 /** Returns the first day of the latest month that `years` and `month` can mean by `today`. */
 function resolveDate(years: number[], monthText: string, today: string): string | null {
@@ -37,39 +50,16 @@ function listYears(yearText: string, era = ''): number[] {
 }
 
 function listForms(today: string, hasHeading: boolean): Form<string>[] {
-  const parse = (year: string, month: string) => resolveDate(listYears(year), month, today);
+  const parse = (year: string, month: string, era?: string) =>
+    resolveDate(listYears(year, era), month, today);
   const weight = hasHeading ? 1 : 0.8;
-  const unambiguousForms: Form<string>[] = [
-    { pattern: new RegExp(`(?<!\\d-?)(${DIGIT}{4})${SEPARATOR}${MONTH}`, 'gi'), weight, parse },
-    {
-      pattern: /(?<!\d)(\d\d?)[./](20\d\d)(?!\d)/g,
-      weight,
-      parse: (month, year) => parse(year, month),
-    },
-    {
-      pattern: new RegExp(
-        `(令和|平成|(?<![a-z])[rh])\\.?\\s?(元|${DIGIT}{1,3})${SEPARATOR}${MONTH}`,
-        'gi',
-      ),
-      weight,
-      parse: (era, year, month) => resolveDate(listYears(year, era), month, today),
-    },
+  const forms: Form<string>[] = [
+    { pattern: YEAR_FIRST_PATTERN, weight, parse },
+    { pattern: MONTH_FIRST_PATTERN, weight, parse: (month, year) => parse(year, month) },
+    { pattern: ERA_PATTERN, weight, parse: (era, year, month) => parse(year, month, era) },
   ];
-  const headedForms: Form<string>[] = [
-    {
-      pattern: new RegExp(`(?<![\\drh和成度+-]|\\d[.,/]\\s?)(\\d\\d?)${SEPARATOR}${MONTH}`, 'gi'),
-      weight: 0.9,
-      parse,
-    },
-    { pattern: /(?<!\d)(20\d\d)(\d\d)(?!\d)/g, weight: 0.9, parse },
-  ];
-  // A decimal number looks like a short date, so without a heading it needs a day or a lot letter.
-  const stampForm = {
-    pattern: /^'?(\d\d?)\.\s?(\d\d?)\.\s?(?:\d\d?|[A-Z]{1,2})$/g,
-    weight: 0.6,
-    parse,
-  };
-  return [...unambiguousForms, ...(hasHeading ? headedForms : [stampForm])];
+  if (!hasHeading) return [...forms, { pattern: STAMP_PATTERN, weight: 0.6, parse }];
+  return [...forms, ...HEADED_PATTERNS.map((pattern) => ({ pattern, weight: 0.9, parse }))];
 }
 
 /** `isNearHeading` means that a neighbouring line is a heading such as 製造年月. */

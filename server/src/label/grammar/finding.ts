@@ -31,7 +31,9 @@ export function parseNumber(text: string): number {
 }
 
 export function findForms<Value>(text: string, forms: Form<Value>[]): Finding<Value>[] {
-  return forms.flatMap(({ pattern, weight, parse }) =>
+  // `matchAll` copies its pattern, which is too slow for the many lines that do not match.
+  const matchingForms = forms.filter(({ pattern }) => text.search(pattern) >= 0);
+  return matchingForms.flatMap(({ pattern, weight, parse }) =>
     [...text.matchAll(pattern)].flatMap((match) => {
       const value = parse(...match.slice(1));
       const range = { start: match.index, end: match.index + match[0].length };

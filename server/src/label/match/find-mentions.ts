@@ -25,10 +25,11 @@ const MAX_INEXACT_READING_COST = 1.2;
 const ADJACENT_LETTER_COST = 3.5;
 const SMALL_TEXT_WEIGHT = 1.5;
 const OFF_CENTER_COST = 8;
-const JOINED_LINE_COST = 1;
+const JOINED_LINE_COST = 1.5;
 const FRAGMENT_COST = 1.5;
 const WRONG_LINE_KIND_COST = 5;
 const EXACT_HEADLINE_BONUS = 4;
+const EXACT_READING_BONUS = 1;
 const MAX_EXACT_READING_LOSS = 0.3;
 const MIN_RIVAL_EVIDENCE_RATIO = 0.7;
 
@@ -54,13 +55,13 @@ function scoreContext(line: TextLine, match: BrandMatch, placement: Placement): 
   if (kind === 'brewery') return score;
 
   score -= ADJACENT_LETTER_COST * getContinuationProbability(line, match, 1);
+  const isExact = match.maxEvidence - match.evidence < MAX_EXACT_READING_LOSS && score > -1;
+  if (isExact && placement.isHeadline) score += EXACT_HEADLINE_BONUS;
   // Readings are small print by convention, but a name in small print is often something else.
-  if (kind !== 'name') return score;
+  if (kind !== 'name') return isExact ? score + EXACT_READING_BONUS : score;
 
   score += SMALL_TEXT_WEIGHT * Math.log(placement.relativeSize);
-  if (placement.isFragment) return score - FRAGMENT_COST;
-  const isExact = match.maxEvidence - match.evidence < MAX_EXACT_READING_LOSS && score > -1;
-  return placement.isHeadline && isExact ? score + EXACT_HEADLINE_BONUS : score;
+  return placement.isFragment ? score - FRAGMENT_COST : score;
 }
 
 /** Drops matches inside a better explanation of the same glyphs, such as 白鶴 in 白鶴錦. */

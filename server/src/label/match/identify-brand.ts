@@ -1,13 +1,14 @@
+import type { BrandInput } from '@kikicho/domain';
 import { findBreweries, findPrefectures } from '../grammar/brewery';
 import { hasSakeTerms } from '../grammar/drink-kind';
 import type { Layout } from '../layout';
-import { toMatchKey } from '../ocr/glyphs';
 import type { TextLine } from '../text-line';
 import { rankFindings, selectWinner } from '../vote';
 import type { LabelBrand, Maker } from './build-identity';
 import type { CatalogIndex } from './catalog-index';
 import { findMentions } from './find-mentions';
-import { rankPrintedBrands, type PrintedBrand } from './printed-brand';
+import { listCandidates } from './list-candidates';
+import { rankPrintedBrands, toLabelBrand, type PrintedBrand } from './printed-brand';
 import { rankBrands, type RankedBrand } from './rank-brands';
 
 export interface Identification {
@@ -21,78 +22,47 @@ export interface Identification {
 }
 
 // Scores are in nats.
-const MIN_CANDIDATE_SCORE = 4;
-const MIN_CANDIDATE_SCORE_RATIO = 0.6;
 const MIN_PLAUSIBLE_SCORE = 8.5;
 const MIN_CERTAIN_SCORE = 9.5;
 const MIN_CERTAIN_BREWERY_SCORE = 11.5;
 const MIN_CONFIDENT_SCORE = 12;
+const MIN_SECOND_BOTTLE_SCORE = 14;
 const MIN_CERTAIN_MARGIN = 2.5;
 const MIN_PRINTED_BREWERY_MARGIN = 0.9;
 const MIN_PREFECTURE_MARGIN = 0.85;
-const SCORE_OF_CLEAR_PRINT = 7;
-const MAX_CANDIDATE_COUNT = 3;
 
-function getSharedValue<Value>(values: Value[]): Value | null {
-  return new Set(values).size === 1 ? (values[0] ?? null) : null;
+function getSharedValue<Field extends keyof BrandInput>(ranked: RankedBrand[], field: Field) {
+  const [value, otherValue] = new Set(ranked.map(({ brand }) => brand[field]));
+  return otherValue === undefined ? (value ?? null) : null;
 }
 
 function readPrintedMaker(lines: TextLine[]): Maker {
-  const sakeLines = hasSakeTerms(lines) ? lines.filter(({ isJoined }) => !isJoined) : [];
-  const breweries = rankFindings(sakeLines, ({ text }) => findBreweries(text));
-  const prefectures = rankFindings(sakeLines, ({ text }) => findPrefectures(text));
+  const singleLines = lines.filter(({ isJoined }) => !isJoined);
+  const breweries = rankFindings(singleLines, ({ text }) => findBreweries(text));
+  const prefectures = rankFindings(singleLines, ({ text }) => findPrefectures(text));
   return {
     brewery: selectWinner(breweries, MIN_PRINTED_BREWERY_MARGIN),
     prefectureCode: selectWinner(prefectures, MIN_PREFECTURE_MARGIN),
   };
 }
 
-/** Returns the best brand with any that are too close to tell from it, or none if it is uncertain. */
+/** Returns the best brand with any that cannot be ruled out beside it, or none if it is uncertain. */
 function listLeaders(ranked: RankedBrand[]): RankedBrand[] {
   const [best] = ranked;
-  if (!best || best.score < (best.isNamed ? MIN_CERTAIN_SCORE : MIN_CERTAIN_BREWERY_SCORE))
-    return [];
-  return ranked.filter(({ score }) => score > best.score - MIN_CERTAIN_MARGIN);
+  const minScore = best?.isNamed ? MIN_CERTAIN_SCORE : MIN_CERTAIN_BREWERY_SCORE;
+  if (!best || best.score < minScore) return [];
+  return ranked.filter(
+    ({ score, isNamed }) =>
+      score > best.score - MIN_CERTAIN_MARGIN || (isNamed && score > MIN_SECOND_BOTTLE_SCORE),
+  );
 }
 
-function toLabelBrand({ value }: PrintedBrand, maker: Maker): LabelBrand {
-  return { name: value, kana: '', romaji: '', hangul: '', ...maker };
-}
-
-function selectBrand(ranked: RankedBrand[], printed: PrintedBrand | undefined, maker: Maker) {
-  const leaders = listLeaders(ranked);
-  // One brewery's house and product brands share a label, and unrelated breweries share a name.
-  const isUnambiguous =
-    getSharedValue(leaders.map(({ brand }) => brand.brewery)) ??
-    getSharedValue(leaders.map(({ brand }) => brand.name));
-  if (leaders[0]?.isNamed && isUnambiguous) return { ...leaders[0].brand, ...maker };
-
-  // A headline that resembles an indexed brand may be a misreading of it.
-  const hasPlausibleRival = ranked.some(
+/** A headline that resembles an indexed brand may be a misreading of it. */
+function hasPlausibleRival({ value }: PrintedBrand, ranked: RankedBrand[]): boolean {
+  return ranked.some(
     ({ brand, isNamed, score }) =>
-      isNamed && score > MIN_PLAUSIBLE_SCORE && !printed?.value.includes(brand.name),
+      isNamed && score > MIN_PLAUSIBLE_SCORE && !value.includes(brand.name),
   );
-  return printed?.isClear && !hasPlausibleRival ? toLabelBrand(printed, maker) : null;
-}
-
-function listCandidates(ranked: RankedBrand[], printed: PrintedBrand[], maker: Maker) {
-  const indexed = ranked.filter(({ score }) => score >= MIN_CANDIDATE_SCORE);
-  const indexedKeys = indexed.flatMap(({ mentions }) =>
-    mentions.map(({ spelling }) => toMatchKey(spelling)),
-  );
-  const unindexed = printed
-    .filter(({ value }) => !indexedKeys.includes(toMatchKey(value)))
-    .map((name) => ({
-      brand: toLabelBrand(name, maker),
-      score: SCORE_OF_CLEAR_PRINT * Math.sqrt(name.support),
-    }))
-    .filter(({ score }) => score >= MIN_CANDIDATE_SCORE);
-  const minScore = MIN_CANDIDATE_SCORE_RATIO * Math.min(ranked[0]?.score ?? 0, MIN_CONFIDENT_SCORE);
-  return [...indexed, ...unindexed]
-    .filter(({ score }) => score >= minScore)
-    .sort((first, second) => second.score - first.score)
-    .slice(0, MAX_CANDIDATE_COUNT)
-    .map(({ brand }) => brand);
 }
 
 export function identifyBrand(
@@ -100,23 +70,35 @@ export function identifyBrand(
   layout: Layout,
   index: CatalogIndex,
 ): Identification {
-  const printedMaker = readPrintedMaker(lines);
+  const isSake = hasSakeTerms(lines);
+  const printedMaker = readPrintedMaker(isSake ? lines : []);
   const printed = rankPrintedBrands(lines, layout);
-  const ranked = rankBrands(findMentions(lines, layout, index), printedMaker, printed[0]);
+  const [headline] = printed;
+  const ranked = rankBrands(findMentions(lines, layout, index), printedMaker, headline);
   const leaders = listLeaders(ranked);
+  const indexedBrewery = getSharedValue(leaders, 'brewery');
   const maker = {
-    brewery: getSharedValue(leaders.map(({ brand }) => brand.brewery)) ?? printedMaker.brewery,
-    prefectureCode:
-      getSharedValue(leaders.map(({ brand }) => brand.prefectureCode)) ??
-      printedMaker.prefectureCode,
+    brewery: indexedBrewery ?? printedMaker.brewery,
+    prefectureCode: getSharedValue(leaders, 'prefectureCode') ?? printedMaker.prefectureCode,
   };
-  const brand = selectBrand(ranked, hasSakeTerms(lines) ? printed[0] : undefined, maker);
-  return {
-    brand,
+  const result = {
+    brand: null,
     maker,
-    isConfident: leaders.some(
-      (leader) => leader.brand.name === brand?.name && leader.score >= MIN_CONFIDENT_SCORE,
-    ),
+    isConfident: false,
     candidates: listCandidates(ranked, printed, maker),
   };
+
+  // One brewery's house and product brands share a label, and unrelated breweries share a name.
+  const [best] = leaders;
+  if (best?.isNamed && (indexedBrewery ?? getSharedValue(leaders, 'name'))) {
+    return {
+      ...result,
+      brand: { ...best.brand, ...maker },
+      isConfident: best.score >= MIN_CONFIDENT_SCORE,
+    };
+  }
+  if (isSake && headline?.isClear && !hasPlausibleRival(headline, ranked)) {
+    return { ...result, brand: toLabelBrand(headline, maker) };
+  }
+  return result;
 }

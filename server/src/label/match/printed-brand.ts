@@ -1,7 +1,9 @@
+import { isCompanyLine } from '../grammar/brewery';
 import type { Layout } from '../layout';
 import { isFullWidth, isVisible, toMatchKey, type Glyph } from '../ocr/glyphs';
 import type { TextLine } from '../text-line';
 import { tallyVotes, type Vote } from '../vote';
+import type { LabelBrand, Maker } from './build-identity';
 
 /** Large text that may be a brand outside the index. */
 export interface PrintedBrand extends Vote<string> {
@@ -39,7 +41,7 @@ function castVotes(line: TextLine, layout: Layout) {
     .trim();
   if (!NAME_PATTERN.test(value) || VOCABULARY_FRAGMENT_PATTERN.test(value)) return [];
   const { relativeSize, offset, isLarge, isHeadline } = layout(line);
-  if (!isLarge || relativeSize < MIN_RELATIVE_SIZE) return [];
+  if (!isLarge || relativeSize < MIN_RELATIVE_SIZE || isCompanyLine(line.text)) return [];
 
   const confidence = glyphs.reduce((product, glyph) => product * glyph.confidence, 1);
   const formWeight = line.isJoined ? JOINED_LINE_WEIGHT : 1;
@@ -65,4 +67,8 @@ export function rankPrintedBrands(lines: TextLine[], layout: Layout): PrintedBra
       isClear: isClearHeadline && support - (rival?.support ?? 0) >= MIN_CLEAR_MARGIN,
     };
   });
+}
+
+export function toLabelBrand({ value }: PrintedBrand, maker: Maker): LabelBrand {
+  return { name: value, kana: '', romaji: isFullWidth(value) ? '' : value, hangul: '', ...maker };
 }

@@ -21,8 +21,10 @@ const MAX_REPEATED_READING_COUNT = 2;
 const ADDRESS_EVIDENCE = 3;
 const OTHER_BREWERY_COST = 4;
 const LONGER_NAME_COST = 2;
+const MIN_CLEAR_NAME_SCORE = 12;
+const BOTTLE_WIDTH_IN_CENTRALITY = 0.35;
 
-function compareScores(first: { score: number }, second: { score: number }): number {
+export function compareScores(first: { score: number }, second: { score: number }): number {
   return second.score - first.score;
 }
 
@@ -68,6 +70,17 @@ function getLongerNameCost(brand: BrandInput, printedBrand?: PrintedBrand): numb
     : 0;
 }
 
+/** Of several clearly read brands, keeps those nearest the centre, however well the others read. */
+function dropNeighbouringBottles(ranked: RankedBrand[]): RankedBrand[] {
+  const getCentrality = ({ mentions }: RankedBrand) =>
+    Math.max(...mentions.map(({ line }) => line.centrality));
+  const clearBrands = ranked.filter(({ mentions }) =>
+    mentions.some(({ kind, score }) => kind === 'name' && score > MIN_CLEAR_NAME_SCORE),
+  );
+  const minCentrality = Math.max(...clearBrands.map(getCentrality)) - BOTTLE_WIDTH_IN_CENTRALITY;
+  return ranked.filter((brand) => getCentrality(brand) > minCentrality);
+}
+
 /** Ranks the mentioned brands by how well their spellings, brewery and prefecture fit the label. */
 export function rankBrands(
   allMentions: Mention[],
@@ -75,7 +88,7 @@ export function rankBrands(
   printedBrand?: PrintedBrand,
 ): RankedBrand[] {
   const sortedMentions = allMentions.filter(({ score }) => score > 0).sort(compareScores);
-  return [...groupBy(sortedMentions, ({ brand }) => brand)]
+  const ranked = [...groupBy(sortedMentions, ({ brand }) => brand)]
     .map(([brand, brandMentions]) => {
       const mentions = mergeRepeatedMentions(brandMentions);
       const mentionScore = (mentions[0]?.score ?? 0) + sumExcessScores(mentions.slice(1));
@@ -91,4 +104,5 @@ export function rankBrands(
       };
     })
     .sort(compareScores);
+  return dropNeighbouringBottles(ranked);
 }

@@ -55,8 +55,11 @@ export function isVertical(box: Box): boolean {
 export function enclosePoints(points: Point[], angle: number): Box {
   const axes: Box = { x: 0, y: 0, length: 0, thickness: 0, angle };
   let [minAlong, maxAlong, minAcross, maxAcross] = [Infinity, -Infinity, Infinity, -Infinity];
-  for (const point of points) {
-    const { along, across } = toBoxOffset(axes, point);
+  const cos = Math.cos(angle);
+  const sin = Math.sin(angle);
+  for (const { x, y } of points) {
+    const along = x * cos + y * sin;
+    const across = y * cos - x * sin;
     minAlong = Math.min(minAlong, along);
     maxAlong = Math.max(maxAlong, along);
     minAcross = Math.min(minAcross, across);

@@ -1,3 +1,4 @@
+import { samplePixel } from './bitmap';
 import type { Box } from './box';
 import type { Photo } from './photo';
 
@@ -26,14 +27,9 @@ export function sampleBox(photo: Photo, box: Box, format: InputFormat): ModelInp
   const idealLevel = Math.floor(Math.log2(minStep) + MIPMAP_BIAS);
   const level = Math.max(0, Math.min(photo.mipmaps.length, idealLevel));
   const source = photo.mipmaps[level - 1] ?? photo;
-  const { pixels } = source;
   const scale = 2 ** -level;
   const cos = Math.cos(box.angle) * scale;
   const sin = Math.sin(box.angle) * scale;
-  const maxX = source.width - 1.01;
-  const maxY = source.height - 1.01;
-  const stride = source.width * 3;
-  const values = new Float32Array(3 * width * height);
 
   const centerXs = new Float64Array(width);
   const centerYs = new Float64Array(width);
@@ -45,31 +41,20 @@ export function sampleBox(photo: Photo, box: Box, format: InputFormat): ModelInp
     centerYs[column] = box.y * scale + along * sin + across * cos - 0.5;
   }
 
+  const gain = 1 / deviation;
+  const planeSize = width * height;
+  const values = new Float32Array(3 * planeSize);
   for (let row = 0; row < height; row++) {
     const across = ((row + 0.5) / height - 0.5) * box.thickness;
     for (let column = 0; column < width; column++) {
-      const x = clampCoordinate((centerXs[column] ?? 0) - across * sin, maxX);
-      const y = clampCoordinate((centerYs[column] ?? 0) + across * cos, maxY);
-      const rightWeight = x - (x | 0);
-      const lowerWeight = y - (y | 0);
-      const offset = (y | 0) * stride + (x | 0) * 3;
-      for (let channel = 0; channel < 3; channel++) {
-        const upper = interpolatePixels(pixels, offset + channel, rightWeight);
-        const lower = interpolatePixels(pixels, offset + channel + stride, rightWeight);
-        const value = upper + (lower - upper) * lowerWeight;
-        values[((2 - channel) * height + row) * width + column] = (value - mean) / deviation;
-      }
+      const x = (centerXs[column] ?? 0) - across * sin;
+      const y = (centerYs[column] ?? 0) + across * cos;
+      const pixel = samplePixel(source, x, y);
+      const index = row * width + column;
+      values[index] = (((pixel >> 16) & 255) - mean) * gain;
+      values[index + planeSize] = (((pixel >> 8) & 255) - mean) * gain;
+      values[index + 2 * planeSize] = ((pixel & 255) - mean) * gain;
     }
   }
   return { values, width, height };
-}
-
-function clampCoordinate(coordinate: number, max: number): number {
-  if (coordinate < 0) return 0;
-  return coordinate > max ? max : coordinate;
-}
-
-function interpolatePixels(pixels: Uint8Array, offset: number, rightWeight: number): number {
-  const left = pixels[offset] ?? 0;
-  return left + ((pixels[offset + 3] ?? 0) - left) * rightWeight;
 }
