@@ -33,6 +33,10 @@ const ROUTE_PLUGINS = [
 export const apiRoutes: RoutePlugin = async (app, dependencies) => {
   const { pool, clock } = dependencies;
   await allowCrossOriginRequests(app);
+  // Keeps a browser from interpreting users' text in a JSON response as HTML.
+  app.addHook('onRequest', async (_request, reply) => {
+    reply.header('x-content-type-options', 'nosniff');
+  });
   await app.register(swagger, {
     openapi: {
       info: { title: 'Kikicho API', version: '1' },

@@ -1,4 +1,3 @@
-import helmet from '@fastify/helmet';
 import type { FastifyInstance } from 'fastify';
 import { apiRoutes } from './api-routes';
 import { backofficeRoutes } from './backoffice/routes';
@@ -21,8 +20,6 @@ export async function buildServer(
   };
 
   const app = createFastify(options);
-  // The default resource policy would block catalog photos on any other origin.
-  await app.register(helmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });
   await app.register(apiRoutes, routeDependencies);
   await app.register(backofficeRoutes, {
     prefix: BACKOFFICE_PATH,

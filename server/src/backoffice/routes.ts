@@ -36,7 +36,7 @@ export const backofficeRoutes: FastifyPluginAsync<{ dependencies: RouteDependenc
     production: true,
   });
   await acceptFormBodies(app);
-  addBrowserProtection(app);
+  await addBrowserProtection(app);
   addErrorPages(app);
 
   await app.register(assetRoutes);

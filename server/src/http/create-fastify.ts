@@ -1,18 +1,14 @@
 import { ApiError } from '@kikicho/domain';
-import fastify, { type FastifyError } from 'fastify';
+import fastify from 'fastify';
 import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import { MINUTE_MS } from '../time';
 import { handleError } from './error-handler';
+import { AccessLogController, serializeError } from './logging';
 
 export interface HttpOptions {
   logLevel: string;
   /** Comma-separated addresses or CIDR ranges whose X-Forwarded-* headers are trusted. */
   trustProxy?: string;
-}
-
-/** Omits every other property, because a PostgreSQL error's `detail` can quote a whole row. */
-function serializeError({ name, code, message, stack = '' }: FastifyError) {
-  return { type: name, code, message, stack };
 }
 
 /** Treats an empty value as an absent parameter, as in `/shops?sakeId=&prefecture=13`. */
@@ -25,6 +21,7 @@ function parseQueryString(queryString: string) {
 export function createFastify({ logLevel, trustProxy }: HttpOptions) {
   const app = fastify({
     logger: { level: logLevel, serializers: { err: serializeError } },
+    logController: new AccessLogController(),
     trustProxy,
     requestTimeout: 2 * MINUTE_MS,
     routerOptions: { querystringParser: parseQueryString },

@@ -4,7 +4,7 @@ import {
   type TasteProfile,
   type TastingGroup,
 } from '@kikicho/domain';
-import { type Queryable, queryRows } from '../database/query';
+import { type Queryable, queryRow, queryRows } from '../database/query';
 
 /** Returns an empty history when `userId` is undefined. */
 export async function loadTastingHistory(
@@ -29,4 +29,17 @@ export async function loadTastingHistory(
     profile: buildTasteProfile(groups),
     tastedSakeIds: new Set(groups.map((group) => group.sakeId)),
   };
+}
+
+/** Returns a value that changes whenever the catalog or the user's journal does. */
+export async function getPickInputVersion(
+  database: Queryable,
+  userId: string | undefined,
+): Promise<string> {
+  const row = await queryRow<{ version: string }>(
+    database,
+    "SELECT concat(revision, ':', (SELECT revision FROM users WHERE id = $1)) AS version FROM catalog_state",
+    [userId],
+  );
+  return row.version;
 }

@@ -1,10 +1,9 @@
 import { ENDPOINTS, getJapanDate, type Picks, selectPicks } from '@kikicho/domain';
 import { LRUCache } from 'lru-cache';
-import { getUserRevision } from '../auth/users';
 import type { RoutePlugin } from '../dependencies';
 import { getDailyPick } from './daily-pick';
 import { getMinuteIndex } from './popularity-cache';
-import { loadTastingHistory } from './queries';
+import { getPickInputVersion, loadTastingHistory } from './queries';
 
 export const pickRoutes: RoutePlugin = async (
   app,
@@ -16,13 +15,12 @@ export const pickRoutes: RoutePlugin = async (
   app.route({
     ...ENDPOINTS.getPicks,
     async handler({ user }) {
-      const { revision, eligibleSake } = await catalogCache.getSnapshot();
-      const userRevision = user && (await getUserRevision(pool, user.id));
-      const cacheKey = [user?.id, userRevision, revision, getMinuteIndex(clock)].join();
+      const inputVersion = await getPickInputVersion(pool, user?.id);
+      const cacheKey = [user?.id, inputVersion, getMinuteIndex(clock)].join();
       const picks =
         picksCache.get(cacheKey) ??
         selectPicks({
-          eligibleSake,
+          eligibleSake: (await catalogCache.getSnapshot()).eligibleSake,
           reviewerCounts: await popularityCache.getReviewerCounts(),
           ...(await loadTastingHistory(pool, user?.id)),
         });

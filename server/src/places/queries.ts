@@ -1,5 +1,5 @@
 import type { Bar, Shop } from '@kikicho/domain';
-import { type Queryable, queryRows } from '../database/query';
+import { type Queryable, queryRow, queryRows } from '../database/query';
 
 export const SHOP_COLUMNS = 'id, place_ref, name, address, prefecture_code, lat, lng';
 export const BAR_COLUMNS = 'id, name, address, prefecture_code, lat, lng, rare_bottles, vibe';
@@ -22,7 +22,8 @@ export function listShops(
   return queryRows(
     database,
     `SELECT ${SHOP_COLUMNS}, last_seen FROM stock JOIN shops ON shops.id = shop_id
-     WHERE ${PLACE_FILTER} AND sake_id = $2 ORDER BY prefecture_code, name`,
+     WHERE sake_id = $2 AND NOT retired AND coalesce(prefecture_code = $1, true)
+     ORDER BY prefecture_code, name`,
     [prefecture, sakeId],
   );
 }
@@ -37,4 +38,9 @@ export function listBars(
      WHERE ${PLACE_FILTER} AND (NOT $2 OR rare_bottles <> '{}') ORDER BY prefecture_code, name`,
     [prefecture, rare],
   );
+}
+
+export async function getPlaceRevision(database: Queryable): Promise<number> {
+  const row = await queryRow<{ revision: number }>(database, 'SELECT revision FROM place_state');
+  return row.revision;
 }

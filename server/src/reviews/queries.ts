@@ -31,6 +31,7 @@ export async function listReviews(
   catalogSakeById: ReadonlyMap<string, Sake>,
   { limit, sakeId }: { limit: number; sakeId?: string },
 ): Promise<Review[]> {
+  // With a parameter for LIMIT, PostgreSQL would plan these joins again on every request.
   const rows = await queryRows<ReviewRow>(
     database,
     `SELECT reviews.id, tasting_id, reviews.sake_id, reviews.created_at, display_name, rating, notes,
@@ -42,10 +43,10 @@ export async function listReviews(
      JOIN users ON users.id = reviews.user_id
      JOIN tastings ON tastings.user_id = reviews.user_id AND tastings.id = tasting_id
      LEFT JOIN user_sake ON user_sake.user_id = reviews.user_id AND user_sake.id = reviews.sake_id
-     WHERE published AND NOT hidden ${sakeId ? 'AND reviews.sake_id = $2' : ''}
+     WHERE published AND NOT hidden ${sakeId ? 'AND reviews.sake_id = $1' : ''}
        AND (user_sake.id IS NOT NULL OR (SELECT true FROM catalog_sake WHERE id = reviews.sake_id))
-     ORDER BY reviews.created_at DESC, sequence_number DESC LIMIT $1`,
-    sakeId ? [limit, sakeId] : [limit],
+     ORDER BY reviews.created_at DESC, sequence_number DESC LIMIT ${limit}`,
+    sakeId ? [sakeId] : [],
   );
   return rows.flatMap(({ userSake, ...review }) => {
     const sake =

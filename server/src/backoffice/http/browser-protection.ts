@@ -1,3 +1,4 @@
+import helmet from '@fastify/helmet';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { renderErrorPage } from './error-pages';
 
@@ -25,9 +26,9 @@ function isSameOrigin({ headers, protocol, host }: FastifyRequest): boolean {
 }
 
 /** Forbids scripts, framing and caching, and rejects a cross-site write before reading its body. */
-export function addBrowserProtection(scope: FastifyInstance): void {
+export async function addBrowserProtection(scope: FastifyInstance): Promise<void> {
+  await scope.register(helmet, HELMET_OPTIONS);
   scope.addHook('onRequest', async (request, reply) => {
-    reply.helmet(HELMET_OPTIONS);
     reply.header('cache-control', 'no-store');
     if (['GET', 'HEAD'].includes(request.method) || isSameOrigin(request)) return;
     return renderErrorPage(reply.code(403), {

@@ -16,7 +16,7 @@ interface ImportOwner {
   section: string;
 }
 
-/** Returns the new file's ID, and deletes expired files. */
+/** Returns the new file's ID. */
 export async function saveImportFile(
   database: Queryable,
   { userId, section }: ImportOwner,
@@ -25,10 +25,9 @@ export async function saveImportFile(
 ): Promise<string> {
   const { id } = await queryRow<{ id: string }>(
     database,
-    `WITH expired AS (DELETE FROM import_files WHERE expires_at <= $1)
-     INSERT INTO import_files (expires_at, user_id, section, name, encoding, bytes)
-     VALUES ($2, $3, $4, $5, $6, $7) RETURNING id`,
-    [now, addMilliseconds(now, IMPORT_FILE_LIFETIME_MS), userId, section, name, encoding, bytes],
+    `INSERT INTO import_files (expires_at, user_id, section, name, encoding, bytes)
+     VALUES ($1, $2, $3, $4, $5, $6) RETURNING id`,
+    [addMilliseconds(now, IMPORT_FILE_LIFETIME_MS), userId, section, name, encoding, bytes],
   );
   return id;
 }
