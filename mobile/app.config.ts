@@ -79,7 +79,8 @@ export default {
         motionUsagePermission: false,
       },
     ],
-    ['expo-secure-store', { faceIDPermission: false }],
+    // The plugin's own backup rules would leave a guest's journal behind on a change of phone.
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     ['expo-localization', { supportedLocales: ['en', 'ko', 'ja'] }],
     ['react-native-maps', { androidGoogleMapsApiKey: androidMapsKey }],
   ],

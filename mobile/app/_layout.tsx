@@ -8,6 +8,16 @@ import { useServices } from '@/context/services';
 import { useDeviceSetting } from '@/hooks/useAccount';
 import { subscribeToResume } from '@/services/query-client';
 
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  contentStyle: { backgroundColor: colors.page },
+  // On iOS 26 the back gesture starts anywhere by default, and would take over the sliders.
+  fullScreenGestureEnabled: false,
+};
+
+// Puts the tabs beneath a screen that is opened by a deep link.
+export const unstable_settings = { anchor: '(tabs)' };
+
 export function ErrorBoundary({ retry }: ErrorBoundaryProps) {
   return <FatalError onRetry={() => void retry()} />;
 }
@@ -26,9 +36,7 @@ export default function RootLayout() {
   if (!isLoaded) return null;
   return (
     <OverlayProvider>
-      <Stack
-        screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.page } }}
-      />
+      <Stack screenOptions={SCREEN_OPTIONS} />
     </OverlayProvider>
   );
 }

@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 import { getLocationPermission, requestCurrentLocation } from '@/services/device/location';
 
@@ -18,7 +19,9 @@ export function useDistanceMode() {
     enabled: requestedMode === 'distance' && permission !== 'denied',
     // Closing the system prompt refocuses the app, which would show the prompt again.
     refetchOnWindowFocus: permission === 'granted',
+    refetchOnMount: permission === 'granted',
     refetchOnReconnect: false,
+    subscribed: useIsFocused(),
   });
 
   const isDenied = permission === 'denied' || location === null;

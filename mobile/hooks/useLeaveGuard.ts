@@ -12,7 +12,7 @@ interface LeaveGuardOptions {
   saveLabel?: string;
   /** Responsible for leaving the screen once it has saved. */
   onSave: () => void;
-  onDiscard?: () => Promise<void>;
+  onDiscard?: () => Promise<void> | void;
 }
 
 /** Asks to save, discard or stay when a changed form is left. */

@@ -3,6 +3,7 @@ import { createAccountService } from './session/account-service';
 import { loadSessionStore } from './session/session-store';
 import { openLocalDatabase } from './store/database';
 import { deleteUnusedPhotoFiles } from './store/photos';
+import { requeueRejectedRecords } from './sync/pending-records';
 import { createSyncService } from './sync/sync-service';
 
 export type AppServices = Awaited<ReturnType<typeof createAppServices>>;
@@ -17,7 +18,8 @@ export async function createAppServices(device: DeviceAdapters) {
     createId,
     getDeviceTime: () => Date.now(),
   });
-  // A failed cleanup only wastes space, so it must not keep the app from starting.
+  // Maintenance fails on a full disk, which must not keep the journal from opening.
+  await requeueRejectedRecords(database).catch(console.warn);
   await deleteUnusedPhotoFiles(sessionStore.getSession().journal).catch(console.warn);
   return {
     device,

@@ -30,14 +30,18 @@ export function createQueryClient(database: LocalDatabase): QueryClient {
 
 /** Refreshes queries and calls `onResume` when the app returns to the foreground or reconnects. */
 export function subscribeToResume(onResume: () => void): () => void {
+  let wasConnected = false;
   const subscriptions = [
     AppState.addEventListener('change', (state) => {
       focusManager.setFocused(state === 'active');
       if (state === 'active') onResume();
     }),
     addNetworkStateListener(({ isConnected = false }) => {
+      // Android repeats this event for every change of signal strength.
+      const hasReconnected = isConnected && !wasConnected;
+      wasConnected = isConnected;
       onlineManager.setOnline(isConnected);
-      if (isConnected) onResume();
+      if (hasReconnected) onResume();
     }),
   ];
   return () => subscriptions.forEach((subscription) => subscription.remove());

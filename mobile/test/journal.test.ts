@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { EMPTY_LABEL_READING } from '@kikicho/domain';
 import { beforeEach, describe, expect, it } from 'vitest';
+import { findSakeWithPhoto } from '@/services/store/entries';
 import { deleteUnusedPhotoFiles } from '@/services/store/photos';
 import { loadQuota } from '@/services/store/quota';
 import { countSakeByPrefecture, loadTasteProfile } from '@/services/store/statistics';
@@ -129,8 +131,9 @@ it("deletes a replaced photo's file but keeps those of sake and drafts", async (
   const photoIds = [randomUUID(), randomUUID(), randomUUID()];
   const [replacedId, currentId, draftPhotoId] = photoIds;
   for (const photoId of photoIds) await journal.photoFiles.writePhoto(photoId, new Uint8Array(1));
-  await addSake(journal, {}, { photoId: replacedId });
-  await addTasting(journal, { sakeId: await addSake(journal, {}, { photoId: currentId }) });
+  const draft = { id: randomUUID(), reading: EMPTY_LABEL_READING };
+  await addSake(journal, {}, { ...draft, photoId: replacedId });
+  await addSake(journal, {}, { ...draft, photoId: currentId });
   await saveDraft(journal, { ...createDraft(journal), photoId: draftPhotoId });
 
   await deleteUnusedPhotoFiles(journal);
@@ -138,9 +141,18 @@ it("deletes a replaced photo's file but keeps those of sake and drafts", async (
   expect(await journal.photoFiles.listPhotoIds()).toEqual([currentId, draftPhotoId]);
 });
 
-it('keeps a scan as a draft until its sake is logged', async () => {
-  const sakeId = await addSake(journal, {}, { photoId: randomUUID() });
-  expect(await listDrafts(journal)).toHaveLength(1);
+it("does not replace a sake's photo with one that could not be read", async () => {
+  const photoId = randomUUID();
+  const sakeId = await addSake(journal, {}, { photoId });
+  await addSake(journal, {}, { photoId: randomUUID() });
+  expect(await findSakeWithPhoto(journal, sakeId)).toMatchObject({ photoId });
+});
+
+it('keeps a scan as a draft until an entry is saved from it', async () => {
+  const draftId = randomUUID();
+  const sakeId = await addSake(journal, {}, { id: draftId, photoId: randomUUID() });
   await addBottle(journal, { sakeId });
+  expect(await listDrafts(journal)).toHaveLength(1);
+  await addBottle(journal, { sakeId }, { draftId });
   expect(await listDrafts(journal)).toEqual([]);
 });

@@ -117,6 +117,14 @@ describe('back label', () => {
     expect((await client.scanLabel(backPhoto, { backOf: scanId })).status).toBe(200);
   });
 
+  it('stays available when a guest signs in after the front scan', async () => {
+    const scanId = randomUUID();
+    await server.guest.scanLabel(photo, { scanId });
+    expect((await (await signIn(server)).scanLabel(backPhoto, { backOf: scanId })).status).toBe(
+      200,
+    );
+  });
+
   it("refuses another user's scan", async () => {
     const { scanId } = await signInAndScan();
     expect((await (await signIn(server)).scanLabel(backPhoto, { backOf: scanId })).status).toBe(

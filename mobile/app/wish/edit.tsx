@@ -11,7 +11,7 @@ export default function WishEditorRoute() {
   const query = useInitialData((journal) => loadWishEditor(journal, params));
   return (
     <QueryScreen title={t('journal.wishlist')} query={query}>
-      {(data) => <WishEditor data={data} />}
+      {(data) => <WishEditor data={data} draftId={params.draftId} />}
     </QueryScreen>
   );
 }

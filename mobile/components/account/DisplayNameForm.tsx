@@ -1,4 +1,5 @@
 import { displayNameSchema } from '@kikicho/domain';
+import { useNavigation } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '@/context/services';
 import { goBack } from '@/services/navigation';
@@ -6,11 +7,12 @@ import { SingleFieldForm } from './SingleFieldForm';
 
 export function DisplayNameForm({ initialName }: { initialName?: string }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { account } = useServices();
 
   async function saveName(displayName: string): Promise<void> {
     await account.updateAccount({ displayName });
-    goBack();
+    if (navigation.isFocused()) goBack();
   }
 
   return (

@@ -1,4 +1,5 @@
 import { emailSchema, signInCodeSchema } from '@kikicho/domain';
+import { useNavigation } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
@@ -11,6 +12,7 @@ import { SingleFieldForm } from './SingleFieldForm';
 export function SignInFlow() {
   const { t } = useTranslation();
   const { locale } = useFormatters();
+  const navigation = useNavigation();
   const { account } = useServices();
   const [step, setStep] = useState<'email' | 'code' | 'name'>('email');
   const [email, setEmail] = useState('');
@@ -23,8 +25,8 @@ export function SignInFlow() {
 
   async function submitCode(code: string): Promise<void> {
     const user = await account.signIn(email, code);
-    if (user.displayName) goBack();
-    else setStep('name');
+    if (!user.displayName) setStep('name');
+    else if (navigation.isFocused()) goBack();
   }
 
   if (step === 'name') return <DisplayNameForm />;

@@ -27,6 +27,9 @@ async function startApp(device: DeviceAdapters) {
   return { services, queryClient: createQueryClient(services.database) };
 }
 
+// Android remounts the root in the same runtime when it recreates the activity.
+const startups = new WeakMap<DeviceAdapters, ReturnType<typeof startApp>>();
+
 /** The component that each entry point registers, with its own adapters. */
 export function AppRoot({ device }: { device: DeviceAdapters }) {
   const [startup, setStartup] = useState<
@@ -34,7 +37,10 @@ export function AppRoot({ device }: { device: DeviceAdapters }) {
   >('pending');
 
   const runStartup = useCallback(() => {
-    startApp(device).then(setStartup, (error: unknown) => {
+    const startupPromise = startups.get(device) ?? startApp(device);
+    startups.set(device, startupPromise);
+    startupPromise.then(setStartup, (error: unknown) => {
+      startups.delete(device);
       console.warn('Startup failed', error);
       setStartup('failed');
     });

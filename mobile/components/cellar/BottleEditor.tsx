@@ -43,7 +43,7 @@ export function BottleEditor({
     const changes = { ...pickChangedFields(original, fields), id, sakeId: subject.sake.id };
     confirmSave(
       t('cellar.saved'),
-      await saveEntry(journal, { ...changes, kind: 'bottle' }, params.wishId),
+      await saveEntry(journal, { ...changes, kind: 'bottle' }, params),
     );
   }
 

@@ -10,14 +10,16 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackLabelOffer } from '@/components/scan/BackLabelOffer';
 import { ScanResult } from '@/components/scan/ScanResult';
+import { Button } from '@/components/ui/Button';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { useSession } from '@/context/services';
 import { useAction } from '@/hooks/useAction';
+import { useDraftDelete } from '@/hooks/useEntries';
 import { useForm } from '@/hooks/useForm';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { getLocalDate } from '@/services/local-date';
 import { showJournal } from '@/services/navigation';
-import { discardDraft, type Draft, saveDraft } from '@/services/store/drafts';
+import { type Draft, saveDraft } from '@/services/store/drafts';
 import type { EntryKind } from '@/services/store/entries';
 import { confirmSake, hasScanOrTasting } from '@/services/store/logging';
 import { LogActions } from './LogActions';
@@ -33,22 +35,25 @@ export function NewSakeForm({ draft }: { draft: Draft }) {
   );
   const { values, updateValues } = form;
   const [hasBackLabel, setHasBackLabel] = useState(draft.hasBackLabel ?? false);
+  const nameQuery = values.typedName?.trim();
+  // The server may have charged for this photo before its response was lost.
+  const canReadLabel = !reading && !nameQuery && values.brewery === '';
   const isSavedRef = useRef(false);
   const editedDraft = { ...draft, hasBackLabel, sakeForm: values };
-  const nameQuery = values.typedName?.trim();
 
-  const [keepAsDraft] = useAction(async () => {
+  const deleteDraft = useDraftDelete();
+  const [keepAsDraft] = useAction(async (leaveScreen: () => void) => {
     await saveDraft(journal, editedDraft);
     isSavedRef.current = true;
-    showJournal('history');
+    leaveScreen();
   });
   useLeaveGuard({
     isSavedRef,
     isChanged: form.isChanged || photoId !== undefined,
     saveLabel: t('drafts.keep'),
-    onSave: keepAsDraft,
+    onSave: () => keepAsDraft(() => showJournal('history')),
     // Discarding this form must not discard a tasting that was written earlier.
-    onDiscard: draft.tasting ? undefined : () => discardDraft(journal, draft.id),
+    onDiscard: draft.tasting ? undefined : () => deleteDraft(editedDraft),
   });
 
   const [saveSake] = useAction(async (kind: EntryKind) => {
@@ -88,6 +93,13 @@ export function NewSakeForm({ draft }: { draft: Draft }) {
         >
           {reading && (
             <BackLabelOffer frontScanId={photoId} isUsed={hasBackLabel} onRead={applyBackLabel} />
+          )}
+          {canReadLabel && (
+            <Button
+              variant="secondary"
+              label={t('scan.readPhoto')}
+              onPress={() => keepAsDraft(() => router.replace(`/scan?draftId=${draft.id}`))}
+            />
           )}
         </ScanResult>
       )}

@@ -1,6 +1,6 @@
 import { barcodeSchema } from '@kikicho/domain';
 import { type BarcodeSettings, CameraView } from 'expo-camera';
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -22,6 +22,7 @@ const barcodeFormSchema = z.object({ barcode: barcodeSchema });
 
 export function BarcodeScan() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { journal, api } = useSession();
   const form = useForm({ barcode: '' }, (values) => barcodeFormSchema.safeParse(values));
   // The camera reports a code on every frame, including during the exit transition.
@@ -29,6 +30,7 @@ export function BarcodeScan() {
 
   const [lookUpBarcode, isLookingUp] = useAction(async (barcode: string) => {
     const sakeId = await findSakeIdByBarcode(journal, api, barcode);
+    if (!navigation.isFocused()) return;
     router.replace(sakeId ? `/sake/${sakeId}` : `/sake/new?barcode=${barcode}`);
   });
 

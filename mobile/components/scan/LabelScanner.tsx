@@ -44,7 +44,11 @@ export function LabelScanner({
     return (
       <ScrollBody>
         <SakePhoto isUncropped photoId={scan.photoId} style={styles.photo} />
-        <ActivityIndicator aria-label={t('common.loading')} size="large" color={colors.accent} />
+        <ActivityIndicator
+          accessibilityLabel={t('common.loading')}
+          size="large"
+          color={colors.accent}
+        />
         <AppText aria-live="polite" variant="heading" align="center">
           {t('scan.reading')}
         </AppText>

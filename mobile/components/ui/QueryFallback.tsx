@@ -11,7 +11,7 @@ export function QueryFallback({ query }: { query: Pick<UseQueryResult, 'error' |
   if (!query.error)
     return (
       <ActivityIndicator
-        aria-label={t('common.loading')}
+        accessibilityLabel={t('common.loading')}
         color={colors.accent}
         style={styles.spinner}
       />

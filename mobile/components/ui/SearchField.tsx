@@ -18,7 +18,7 @@ export function SearchField({
     <View style={[layout.row, styles.container]}>
       <Icon name="search" color="muted" />
       <BareTextInput
-        aria-label={t('common.search')}
+        accessibilityLabel={t('common.search')}
         placeholder={t('common.search')}
         enterKeyHint="search"
         autoCapitalize="none"

@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   Directions,
   Gesture,
@@ -8,7 +8,7 @@ import {
   GestureHandlerRootView,
 } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated, { SlideInDown } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '@/constants/layout';
 import { colors, radii, sizes, spacing } from '@/constants/theme';
@@ -25,10 +25,18 @@ export function SheetHandle() {
   return <View style={styles.handle} />;
 }
 
+/** An `entering` animation would pin the sheet to its first layout, before its content has loaded. */
+function useSlideInStyle() {
+  const offset = useSharedValue(useWindowDimensions().height);
+  useEffect(() => offset.set(withTiming(0, { duration: 220 })), [offset]);
+  return useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
+}
+
 /** A modal bottom sheet, open for as long as it is mounted. */
 export function Sheet({ title, onClose, children }: SheetProps) {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
+  const slideStyle = useSlideInStyle();
   const swipeDown = Gesture.Fling().direction(Directions.DOWN).runOnJS(true).onStart(onClose);
   return (
     <Modal
@@ -42,10 +50,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
       <GestureHandlerRootView style={[styles.scrim, { paddingTop: top }]}>
         <KeyboardAvoidingView behavior="padding" style={layout.fill}>
           <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdrop} />
-          <Animated.View
-            entering={SlideInDown.duration(220)}
-            style={[layout.contentWidth, styles.sheet]}
-          >
+          <Animated.View style={[layout.contentWidth, styles.sheet, slideStyle]}>
             <GestureDetector gesture={swipeDown}>
               <View collapsable={false} style={styles.header}>
                 <SheetHandle />

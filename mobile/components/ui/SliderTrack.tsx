@@ -52,7 +52,8 @@ export function SliderTrack({
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View
         accessible
-        role="slider"
+        // role="slider" sets no trait on iOS, so VoiceOver could not adjust it.
+        accessibilityRole="adjustable"
         aria-label={label}
         aria-valuemin={0}
         // The native props are integers, so the value is reported in steps.

@@ -17,7 +17,7 @@ export function SwitchField({ label, value, isDisabled, onChange }: SwitchFieldP
         {label}
       </AppText>
       <Switch
-        aria-label={label}
+        accessibilityLabel={label}
         value={value}
         disabled={isDisabled}
         onValueChange={onChange}

@@ -38,7 +38,7 @@ export function TagField({
   return (
     <Field {...fieldProps}>
       <BareTextInput
-        aria-label={fieldProps.label}
+        accessibilityLabel={fieldProps.label}
         placeholder={placeholder}
         enterKeyHint="done"
         submitBehavior={pendingText ? 'submit' : 'blurAndSubmit'}

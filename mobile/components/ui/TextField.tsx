@@ -23,7 +23,7 @@ export function TextField({
   return (
     <Field label={label} error={error} needsReview={needsReview} hint={hint}>
       <BareTextInput
-        aria-label={label}
+        accessibilityLabel={label}
         style={[
           getInputStyle({ error, needsReview }),
           inputProps.multiline && styles.multiline,

@@ -15,7 +15,7 @@ import { pickChangedFields } from '@/services/store/write-record';
 
 const NEW_WISH: WishFields = { reason: 'curious', note: null };
 
-export function WishEditor({ data }: { data: EditorData<WishFields> }) {
+export function WishEditor({ data, draftId }: { data: EditorData<WishFields>; draftId?: string }) {
   const { t } = useTranslation();
   const { journal } = useSession();
   const confirmSave = useSaveConfirmation();
@@ -24,12 +24,8 @@ export function WishEditor({ data }: { data: EditorData<WishFields> }) {
   const { values, errors, updateValues } = form;
 
   async function saveFields(fields: WishFields): Promise<void> {
-    await saveEntry(journal, {
-      ...pickChangedFields(original, fields),
-      kind: 'wish',
-      id,
-      sakeId: subject.sake.id,
-    });
+    const changes = { ...pickChangedFields(original, fields), id, sakeId: subject.sake.id };
+    await saveEntry(journal, { ...changes, kind: 'wish' }, { draftId });
     confirmSave(t('wishlist.saved'));
   }
 

@@ -48,6 +48,16 @@ function buildUrl(apiUrl: string, endpoint: Endpoint, id = '', query: unknown): 
   return apiUrl + endpoint.url.replace(':id', id) + (queryString && `?${queryString}`);
 }
 
+/** On Android, Expo's fetch resolves with a partial body when the connection drops. */
+async function readCompleteBody(response: Response): Promise<ArrayBuffer> {
+  const body = await response.arrayBuffer();
+  const expectedLength = Number(response.headers.get('content-length'));
+  if (body.byteLength < expectedLength) {
+    throw new Error(`Received ${body.byteLength} of ${expectedLength} bytes`);
+  }
+  return body;
+}
+
 export function createApiClient({ apiUrl, token, onUnauthorized }: ApiClientOptions): ApiClient {
   return {
     async sendRequest(endpoint, { id, query, body, jpeg, signal } = {}) {
@@ -65,7 +75,7 @@ export function createApiClient({ apiUrl, token, onUnauthorized }: ApiClientOpti
           signal: signal ? AbortSignal.any([signal, timeoutSignal]) : timeoutSignal,
         });
         if (response.ok)
-          return await (endpoint.schema.response ? response.json() : response.arrayBuffer());
+          return await (endpoint.schema.response ? response.json() : readCompleteBody(response));
         errorBody = apiErrorBodySchema.parse(await response.json());
       } catch (cause) {
         throw new NetworkError(`${endpoint.method} ${endpoint.url} received no valid response`, {

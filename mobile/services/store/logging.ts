@@ -21,30 +21,41 @@ export function confirmSake(
 ): Promise<string> {
   return journal.database.runTransaction(['records', 'drafts'], async (transaction) => {
     const sakeId = await resolveSakeId(journal, transaction, facts, overridesCatalog);
-    if (draft.photoId) await attachPhoto(journal, transaction, sakeId, draft.photoId);
+    const { photoId, reading } = draft;
+    // A photo that could not be read is likely worse than the one the sake already has.
+    if (photoId) {
+      await attachPhoto(journal, transaction, {
+        sakeId,
+        photoId,
+        canReplace: reading !== undefined,
+      });
+    }
     if (hasScanOrTasting(draft)) await writeDraft(transaction, journal.owner, { ...draft, sakeId });
     else await removeDraft(transaction, draft.id);
     return sakeId;
   });
 }
 
-/**
- * Saves an entry from its editor, and removes the drafts that it completes: its own, and any that
- * holds only a scan of its sake. `replacedWishId` is the wish that a bottle comes from.
- */
+interface EntrySource {
+  /** Removed, unless it still holds a tasting that this entry is not. */
+  draftId?: string;
+  /** The wish that a bottle replaces. */
+  wishId?: string;
+}
+
+/** Saves an entry from its editor and removes what it was made from. */
 export function saveEntry(
   journal: Journal,
   changes: RecordChanges & { kind: EntryKind; sakeId: string },
-  replacedWishId?: string,
+  { draftId, wishId }: EntrySource = {},
 ) {
   return journal.database.runTransaction(['records', 'drafts'], async (transaction) => {
     await transaction.queryRows(
-      `DELETE FROM drafts
-       WHERE owner = ? AND (id = ? OR (body ->> 'sakeId' = ? AND body -> 'tasting' IS NULL))`,
-      [journal.owner, changes.id, changes.sakeId],
+      "DELETE FROM drafts WHERE id = ? OR (id = ? AND body -> 'tasting' IS NULL)",
+      [changes.id, draftId ?? null],
     );
-    if (replacedWishId) {
-      await writeRecord(journal, transaction, { kind: 'wish', id: replacedWishId, deleted: true });
+    if (wishId) {
+      await writeRecord(journal, transaction, { kind: 'wish', id: wishId, deleted: true });
     }
     return writeRecord(journal, transaction, { ...changes, deleted: false });
   });

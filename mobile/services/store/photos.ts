@@ -17,15 +17,14 @@ export async function findPhotoIds(
   return new Map(rows.map((row) => [row.sake_id, row.id]));
 }
 
-/** Makes the file `photoId` the picture of `sakeId`, replacing the previous one. */
+/** Makes the file `photoId` the picture of `sakeId`. */
 export async function attachPhoto(
   journal: Journal,
   transaction: Queryable,
-  sakeId: string,
-  photoId: string,
+  { sakeId, photoId, canReplace }: { sakeId: string; photoId: string; canReplace: boolean },
 ): Promise<void> {
   const previousId = (await findPhotoIds(transaction, journal.owner, [sakeId])).get(sakeId);
-  if (previousId === photoId) return;
+  if (previousId === photoId || (previousId && !canReplace)) return;
   if (previousId)
     await writeRecord(journal, transaction, { kind: 'photo', id: previousId, deleted: true });
   await writeRecord(journal, transaction, { kind: 'photo', id: photoId, sakeId, deleted: false });

@@ -33,3 +33,10 @@ export async function countDeviceOnlyItems(database: Queryable): Promise<number>
   );
   return recordCount + (await countRows(database, 'drafts'));
 }
+
+/** A refusal can be temporary: a file was unreadable, or a date was still in the future. */
+export async function requeueRejectedRecords(database: Queryable): Promise<void> {
+  await database.queryRows(
+    "UPDATE records SET sync_state = 'pending' WHERE sync_state <> 'synced' AND sync_state = 'rejected'",
+  );
+}

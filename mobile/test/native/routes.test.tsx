@@ -14,6 +14,13 @@ jest.mock('@/components/app/route-context', () => ({
   routeContext: jest.requireActual('expo-router/testing-library').getMockContext('./app'),
 }));
 
+// The app starts once for each adapters object, and each test needs a start of its own.
+jest.mock('@/services/device/native/native-adapters', () => ({
+  get nativeAdapters() {
+    return { ...jest.requireActual('@/services/device/native/native-adapters').nativeAdapters };
+  },
+}));
+
 // Each route file, with text that shows once it has loaded its data.
 const ROUTES = {
   '(tabs)/index': '10/10 this month',

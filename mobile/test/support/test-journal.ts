@@ -29,14 +29,10 @@ export async function createTestJournal({
   };
 }
 
-export function addSake(
-  journal,
-  facts = {},
-  { photoId = undefined, overridesCatalog = false } = {},
-) {
+export function addSake(journal, facts = {}, { overridesCatalog = false, ...draftFields } = {}) {
   return confirmSake(
     journal,
-    { ...createDraft(journal), photoId },
+    { ...createDraft(journal), ...draftFields },
     {
       facts: sakeFactsSchema.parse({ name: { ja: '試験正宗' }, brewery: '試験酒造', ...facts }),
       bottlingDate: null,
@@ -63,9 +59,9 @@ export async function addTasting(journal, fields = {}) {
   return (await listRecords(journal, 'tasting', { id }))[0];
 }
 
-export async function addBottle(journal, fields = {}) {
+export async function addBottle(journal, fields = {}, source = {}) {
   const id = randomUUID();
   const sakeId = fields.sakeId ?? (await addSake(journal));
-  await saveEntry(journal, { kind: 'bottle', id, sakeId, status: 'unopened', ...fields });
+  await saveEntry(journal, { kind: 'bottle', id, sakeId, status: 'unopened', ...fields }, source);
   return (await listRecords(journal, 'bottle', { id }))[0];
 }

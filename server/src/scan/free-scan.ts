@@ -24,9 +24,12 @@ export async function runGuestScan(
 /** Each charged scan includes one back label. Its identity fields are withheld. */
 export async function runBackLabelScan(
   { pool, clock }: ServerDependencies,
-  scan: Scan & { backOf: string },
+  request: Scan & { backOf: string },
   readLabel: () => Promise<LabelReading>,
 ): Promise<LabelReading> {
+  // A guest can sign in between the two photos, so the front scan may still be a guest's.
+  const isOwnScan = (await findScan(pool, request.userId, 'id', request.backOf)) !== undefined;
+  const scan = isOwnScan ? request : { ...request, userId: undefined };
   const frontScan = await findScan(pool, scan.userId, 'id', scan.backOf);
   if (!frontScan?.reading || frontScan.backOf) {
     throw new ApiError('not_found', `backOf ${scan.backOf} is not a charged scan`);
@@ -36,7 +39,8 @@ export async function runBackLabelScan(
     `Scan ${scan.backOf} already has a back label`,
   );
   const backScan = await findScan(pool, scan.userId, 'back_of', scan.backOf);
-  if (backScan && backScan.id !== scan.id) throw conflictError;
+  if (backScan && (backScan.id !== scan.id || backScan.photoHash !== scan.photoHash))
+    throw conflictError;
 
   const reading = { ...EMPTY_LABEL_READING, ...labelDetailsSchema.parse(await readLabel()) };
   try {

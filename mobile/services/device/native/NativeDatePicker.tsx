@@ -1,5 +1,5 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
-import { useState } from 'react';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
@@ -8,7 +8,21 @@ import { colors } from '@/constants/theme';
 import { getLocalDate, parseLocalDate } from '../../local-date';
 import type { DatePickerProps } from '../adapters';
 
-export function NativeDatePicker({
+/** Uses the imperative API, because the component resets the open dialog on every render. */
+function AndroidDatePicker({ initialDate, maxDate, onSelect, onClose }: DatePickerProps) {
+  const openDialog = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      value: parseLocalDate(initialDate),
+      maximumDate: parseLocalDate(maxDate),
+      onValueChange: (_event, date) => onSelect(getLocalDate(date)),
+      onDismiss: onClose,
+    }),
+  );
+  useEffect(() => openDialog(), []);
+  return null;
+}
+
+function IosDatePicker({
   title,
   initialDate,
   maxDate,
@@ -18,19 +32,6 @@ export function NativeDatePicker({
 }: DatePickerProps) {
   const { t } = useTranslation();
   const [date, setDate] = useState(() => parseLocalDate(initialDate));
-  const maximumDate = parseLocalDate(maxDate);
-
-  // On Android the component is a system dialog that opens when it mounts.
-  if (Platform.OS === 'android') {
-    return (
-      <DateTimePicker
-        value={date}
-        maximumDate={maximumDate}
-        onValueChange={(_event, selectedDate) => onSelect(getLocalDate(selectedDate))}
-        onDismiss={onClose}
-      />
-    );
-  }
   return (
     <Sheet title={title} onClose={onClose}>
       <DateTimePicker
@@ -39,7 +40,7 @@ export function NativeDatePicker({
         accentColor={colors.accent}
         locale={locale}
         value={date}
-        maximumDate={maximumDate}
+        maximumDate={parseLocalDate(maxDate)}
         onValueChange={(_event, selectedDate) => setDate(selectedDate)}
         style={styles.calendar}
       />
@@ -47,5 +48,7 @@ export function NativeDatePicker({
     </Sheet>
   );
 }
+
+export const NativeDatePicker = Platform.OS === 'android' ? AndroidDatePicker : IosDatePicker;
 
 const styles = StyleSheet.create({ calendar: { alignSelf: 'center' } });

@@ -22,7 +22,8 @@ function buildDirectionsUrl({ lat, lng }: Place): string {
 }
 
 async function openConnection() {
-  const connection = await openDatabaseAsync('kikicho.db');
+  // A shared connection would be closed when the handle from a failed startup is collected.
+  const connection = await openDatabaseAsync('kikicho.db', { useNewConnection: true });
   await connection.execAsync('PRAGMA journal_mode = WAL');
   return connection;
 }
