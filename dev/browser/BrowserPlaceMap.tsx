@@ -7,6 +7,7 @@ import { fitMapRegion } from '@/services/device/map-region';
 // The outline is a Mercator projection. These place its top left corner and set its scale.
 const ORIGIN = { lng: 123.66, lat: 45.52 };
 const UNITS_PER_RADIAN = 1130.6;
+const SEA_COLOR = '#C9DAE3';
 const PIN_PATH = 'M0 0C-2-5-8-9-8-15A8 8 0 1 1 8-15C8-9 2-5 0 0Z';
 const MARKER_UNITS_PER_VIEW = 360;
 
@@ -41,7 +42,7 @@ export function BrowserPlaceMap({ places, userLocation, onSelectPlace }: PlaceMa
       width="100%"
       height="100%"
       viewBox={`${center.x - viewSize / 2} ${center.y - viewSize / 2} ${viewSize} ${viewSize}`}
-      style={{ background: colors.accentTint }}
+      style={{ background: SEA_COLOR }}
     >
       {japanMap.locations.map(({ id, path }: { id: string; path: string }) => (
         <path

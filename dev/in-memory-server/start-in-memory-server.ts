@@ -4,7 +4,7 @@ import { createSmtpMailer } from '@kikicho/server/auth/mailer';
 import { allowCrossOriginRequests } from '@kikicho/server/http/cors';
 import { createFastify } from '@kikicho/server/http/create-fastify';
 import { buildFixtures } from '../fixtures/build-fixtures';
-import { DEV_MAIL_FROM, type Mailbox } from '../server/mailbox';
+import type { Mailbox } from '../server/mailbox';
 import { accountRoutes } from './account-routes';
 import { discoveryRoutes } from './discovery-routes';
 import { imageRoutes } from './image-routes';
@@ -14,7 +14,7 @@ import { syncRoutes } from './sync-routes';
 /** Serves the API from memory, with fixture rows and a fixed scan result. Needs no database. */
 export async function startInMemoryServer(mailbox: Mailbox, port: number) {
   const state = createState(await buildFixtures());
-  const mailer = createSmtpMailer(mailbox.smtpUrl, DEV_MAIL_FROM);
+  const mailer = createSmtpMailer(mailbox.settings.SMTP_URL, mailbox.settings.MAIL_FROM);
   const app = createFastify({ logLevel: 'warn' });
   await allowCrossOriginRequests(app);
   addAuthentication(app, async (token) => state.usersByToken.get(token));

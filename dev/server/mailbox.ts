@@ -7,8 +7,6 @@ import fastify from 'fastify';
 import PostalMime from 'postal-mime';
 import { SMTPServer } from 'smtp-server';
 
-export const DEV_MAIL_FROM = 'Kikicho <no-reply@example.test>';
-
 interface MailboxOptions {
   httpPort?: number;
   onMessage?: (message: MailMessage) => void;
@@ -51,7 +49,11 @@ export async function startMailbox({ httpPort = 0, onMessage }: MailboxOptions =
 
   return {
     url: await httpServer.listen({ host: '127.0.0.1', port: httpPort }),
-    smtpUrl: `smtp://127.0.0.1:${(smtpListener.address() as AddressInfo).port}`,
+    /** The server settings that send mail here. */
+    settings: {
+      SMTP_URL: `smtp://127.0.0.1:${(smtpListener.address() as AddressInfo).port}`,
+      MAIL_FROM: 'Kikicho <no-reply@example.test>',
+    },
     getSignInCode: (email: string) => findSignInCode(messages, email),
     async close() {
       await httpServer.close();

@@ -1,7 +1,7 @@
 import { configSchema, parseEnvironment } from '@kikicho/server/config';
 import { startServer } from '@kikicho/server/start-server';
 import { loadFixtures } from '../fixtures/load-fixtures';
-import { DEV_MAIL_FROM, type Mailbox } from './mailbox';
+import type { Mailbox } from './mailbox';
 
 /** The production server, sending mail to `mailbox`, with the fixtures loaded. */
 export async function startDevServer(
@@ -12,8 +12,7 @@ export async function startDevServer(
     parseEnvironment(configSchema, {
       LOG_LEVEL: 'warn',
       ...environment,
-      SMTP_URL: mailbox.smtpUrl,
-      MAIL_FROM: DEV_MAIL_FROM,
+      ...mailbox.settings,
     }),
   );
   await loadFixtures(pool);

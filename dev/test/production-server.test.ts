@@ -5,7 +5,7 @@ import { drawLabel } from '@kikicho/server/test/support/draw-label';
 import { createTemporaryDatabase } from '@kikicho/server/test/support/local-postgres';
 import { buildRecord } from '@kikicho/server/test/support/records';
 import { afterAll, expect, it, vi } from 'vitest';
-import { DEV_MAIL_FROM, startMailbox } from '../server/mailbox';
+import { startMailbox } from '../server/mailbox';
 
 const database = await createTemporaryDatabase();
 const mailbox = await startMailbox();
@@ -13,8 +13,7 @@ const serverProcess = spawn(process.execPath, ['--import', 'tsx', 'server/src/ma
   env: {
     ...process.env,
     DATABASE_URL: database.url,
-    SMTP_URL: mailbox.smtpUrl,
-    MAIL_FROM: DEV_MAIL_FROM,
+    ...mailbox.settings,
     PORT: '0',
     LOG_LEVEL: 'debug',
     TRUST_PROXY: '127.0.0.1',

@@ -2,6 +2,7 @@ import { localizeText, type Sake } from '@kikicho/domain';
 import { Image } from 'expo-image';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
 import { layout } from '@/constants/layout';
 import { colors, radii, sizes } from '@/constants/theme';
 import { useServices } from '@/context/services';
@@ -36,6 +37,7 @@ export function SakePhoto({
   } as const;
   return (
     <View aria-hidden style={[layout.center, styles.frame, style]}>
+      {!sake && !photoId && <Icon name="create-outline" size="lg" />}
       {!uri && initial ? (
         <AppText variant="banner" color="accent" maxFontSizeMultiplier={1}>
           {initial}

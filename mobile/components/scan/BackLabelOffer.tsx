@@ -1,8 +1,8 @@
 import type { LabelDetails } from '@kikicho/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal } from 'react-native';
 import { Button } from '@/components/ui/Button';
+import { FullScreenModal } from '@/components/ui/FullScreenModal';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { useSession } from '@/context/services';
@@ -27,16 +27,11 @@ function BackLabelModal({
     onRead(await scanBackLabel(session, frontScanId, photoId, signal)),
   );
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={t('scan.backTitle')}
-      onRequestClose={onClose}
-    >
+    <FullScreenModal label={t('scan.backTitle')} onClose={onClose}>
       <Screen title={t('scan.backTitle')} onBack={onClose}>
         <LabelScanner scan={scan} side="back" onCancel={onClose} onEnterManually={onClose} />
       </Screen>
-    </Modal>
+    </FullScreenModal>
   );
 }
 

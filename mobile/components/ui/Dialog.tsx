@@ -1,8 +1,9 @@
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { layout } from '@/constants/layout';
 import { colors, radii, spacing } from '@/constants/theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
+import { FullScreenModal } from './FullScreenModal';
 
 interface DialogAction {
   label: string;
@@ -31,13 +32,7 @@ export function Dialog({
   }
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <FullScreenModal label={title} onClose={onClose}>
       <ScrollView style={styles.scrim} contentContainerStyle={[layout.center, styles.container]}>
         <View style={styles.dialog}>
           <AppText role="heading" variant="heading" align="center">
@@ -57,7 +52,7 @@ export function Dialog({
           />
         </View>
       </ScrollView>
-    </Modal>
+    </FullScreenModal>
   );
 }
 

@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   Directions,
   Gesture,
@@ -13,6 +13,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '@/constants/layout';
 import { colors, radii, sizes, spacing } from '@/constants/theme';
 import { AppText } from './AppText';
+import { FullScreenModal } from './FullScreenModal';
 import { IconButton } from './IconButton';
 
 interface SheetProps {
@@ -39,13 +40,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
   const slideStyle = useSlideInStyle();
   const swipeDown = Gesture.Fling().direction(Directions.DOWN).runOnJS(true).onStart(onClose);
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <FullScreenModal label={title} onClose={onClose}>
       {/* On Android a Modal is a separate window, outside the app's gesture root. */}
       <GestureHandlerRootView style={[styles.scrim, { paddingTop: top }]}>
         <KeyboardAvoidingView behavior="padding" style={layout.fill}>
@@ -76,7 +71,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
           </Animated.View>
         </KeyboardAvoidingView>
       </GestureHandlerRootView>
-    </Modal>
+    </FullScreenModal>
   );
 }
 

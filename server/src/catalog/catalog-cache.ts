@@ -13,8 +13,8 @@ export interface CatalogSnapshot {
 }
 
 export interface CatalogCache {
-  /** Never stale: each call checks the revision, so a write by any server process is seen. */
-  getSnapshot(): Promise<CatalogSnapshot>;
+  /** Never stale: it queries the current revision, unless the caller has just read it. */
+  getSnapshot(currentRevision?: number): Promise<CatalogSnapshot>;
 }
 
 async function loadSnapshot(database: Queryable, revision: number): Promise<CatalogSnapshot> {
@@ -35,5 +35,8 @@ export function createCatalogCache(database: Queryable): CatalogCache {
     ignoreFetchAbort: true,
     fetchMethod: (revision) => loadSnapshot(database, revision),
   });
-  return { getSnapshot: async () => snapshots.forceFetch(await getCatalogRevision(database)) };
+  return {
+    getSnapshot: async (currentRevision) =>
+      snapshots.forceFetch(currentRevision ?? (await getCatalogRevision(database))),
+  };
 }

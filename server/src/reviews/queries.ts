@@ -1,4 +1,5 @@
-import { buildUserSake, type Review, type Sake, type SakeFacts } from '@kikicho/domain';
+import { buildUserSake, type Review, type SakeFacts } from '@kikicho/domain';
+import type { CatalogCache } from '../catalog/catalog-cache';
 import { type Queryable, queryOptionalRow, queryRows } from '../database/query';
 
 /** Publishes or withdraws the reviews of `tastingIds` to match the stored tastings. */
@@ -23,12 +24,12 @@ export async function updateReviews(
   );
 }
 
-type ReviewRow = Omit<Review, 'sake'> & { userSake: SakeFacts | null };
+type ReviewRow = Omit<Review, 'sake'> & { userSake: SakeFacts | null; catalogRevision: number };
 
 /** Returns the latest reviews. One whose sake has not been synced yet is left out. */
 export async function listReviews(
   database: Queryable,
-  catalogSakeById: ReadonlyMap<string, Sake>,
+  catalogCache: CatalogCache,
   { limit, sakeId }: { limit: number; sakeId?: string },
 ): Promise<Review[]> {
   // With a parameter for LIMIT, PostgreSQL would plan these joins again on every request.
@@ -38,7 +39,8 @@ export async function listReviews(
        CASE WHEN user_sake.id IS NOT NULL THEN json_build_object(
          'name', name, 'kana', kana, 'brewery', brewery, 'prefectureCode', prefecture_code,
          'grade', grade, 'polishingRatio', polishing_ratio, 'abv', abv, 'unpasteurized', unpasteurized
-       ) END AS user_sake
+       ) END AS user_sake,
+       (SELECT revision FROM catalog_state) AS catalog_revision
      FROM reviews
      JOIN users ON users.id = reviews.user_id
      JOIN tastings ON tastings.user_id = reviews.user_id AND tastings.id = tasting_id
@@ -48,9 +50,10 @@ export async function listReviews(
      ORDER BY reviews.created_at DESC, sequence_number DESC LIMIT ${limit}`,
     sakeId ? [sakeId] : [],
   );
-  return rows.flatMap(({ userSake, ...review }) => {
+  const { sakeById } = await catalogCache.getSnapshot(rows[0]?.catalogRevision);
+  return rows.flatMap(({ userSake, catalogRevision, ...review }) => {
     const sake =
-      catalogSakeById.get(review.sakeId) ??
+      sakeById.get(review.sakeId) ??
       (userSake && buildUserSake({ ...userSake, id: review.sakeId }));
     return sake ? { ...review, sake } : [];
   });

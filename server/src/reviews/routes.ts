@@ -6,10 +6,7 @@ import { listReviews, reportReview } from './queries';
 export const reviewRoutes: RoutePlugin = async (app, { pool, clock, catalogCache }) => {
   app.route({
     ...ENDPOINTS.listReviews,
-    async handler({ query }) {
-      const { sakeById } = await catalogCache.getSnapshot();
-      return listReviews(pool, sakeById, query);
-    },
+    handler: ({ query }) => listReviews(pool, catalogCache, query),
   });
 
   app.route({
