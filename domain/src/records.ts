@@ -19,7 +19,6 @@ export const MAX_TAG_LENGTH = 60;
 export const BOTTLE_STATUSES = ['unopened', 'opened', 'finished'] as const;
 export const WISH_REASONS = ['curious', 'buy_again'] as const;
 export type BottleStatus = (typeof BOTTLE_STATUSES)[number];
-export type WishReason = (typeof WISH_REASONS)[number];
 
 const syncMetadataSchema = z.object({
   id: idSchema,
@@ -29,7 +28,6 @@ const syncMetadataSchema = z.object({
   editId: idSchema,
   deleted: z.boolean(),
 });
-export type SyncMetadata = z.infer<typeof syncMetadataSchema>;
 
 /** The quota that received this record's earned scan. Never reverts to null once set. */
 const rewardedToSchema = z.enum(['account', 'device']).nullable().default(null);
@@ -88,4 +86,3 @@ type RecordByKind = { [Kind in RecordKind]: Extract<SyncRecord, { kind: Kind }> 
 export type RecordOfKind<Kind extends RecordKind> = RecordByKind[Kind];
 export type Bottle = RecordOfKind<'bottle'>;
 export type Tasting = RecordOfKind<'tasting'>;
-export type Wish = RecordOfKind<'wish'>;

@@ -64,10 +64,12 @@ export function normalizeBrewery(brewery: string): string {
 
 /** Returns one key per translation of the name. Two sake that share a key are the same sake. */
 export function getIdentityKeys({ name, brewery, grade, polishingRatio }: SakeIdentity): string[] {
+  // 獺祭 純米大吟醸 with a ratio of 45 from its back label is 獺祭 純米大吟醸 45.
+  const trailingRatio = new RegExp(`${polishingRatio ?? ''}$`);
   const suffix = [normalizeBrewery(brewery), grade, polishingRatio].join(' ');
   const keys = Object.values(name)
     .filter(Boolean)
-    .map((translation) => `${normalizeText(translation)} ${suffix}`);
+    .map((translation) => `${normalizeText(translation).replace(trailingRatio, '')} ${suffix}`);
   return [...new Set(keys)];
 }
 

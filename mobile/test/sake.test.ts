@@ -75,6 +75,12 @@ describe('sake identity', () => {
     );
   });
 
+  it('reuses a catalog sake whose name only adds the polishing ratio', async () => {
+    expect(await addSake(journal, { ...DASSAI_FACTS, name: { ja: '獺祭 純米大吟醸' } })).toBe(
+      catalogSake.id,
+    );
+  });
+
   it("reuses the user's own sake", async () => {
     expect(await addSake(journal)).toBe(await addSake(journal));
   });

@@ -30,7 +30,6 @@ const queryNumberSchema = z.coerce.number<number>().int();
 const prefectureQuerySchema = queryNumberSchema.pipe(prefectureCodeSchema).optional();
 
 export const scanResponseSchema = labelReadingSchema.extend({ quota: quotaSchema.optional() });
-export type ScanResponse = z.infer<typeof scanResponseSchema>;
 
 /** The HTTP API, in the shape of Fastify route options. The client derives its types from it. */
 export const ENDPOINTS = {

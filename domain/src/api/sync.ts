@@ -15,7 +15,6 @@ export const syncRequestSchema = z.object({
   /** Validated one by one, so an invalid record cannot block the others. */
   records: z.array(z.unknown()).default([]).describe('Changed records, shaped as in the response'),
 });
-export type SyncRequest = z.infer<typeof syncRequestSchema>;
 
 const rejectionSchema = z.object({
   /** Position in the request's `records`. */
