@@ -186,3 +186,33 @@ test('a tap on the map lists the sake of that prefecture', async ({ phone }) => 
 
   await expect(phone.page.getByRole('dialog', { name: 'Hokkaido' })).toContainText('Northern Sake');
 });
+
+test('a long History loads to its end as it is scrolled', async ({ phone }) => {
+  const account = await phone.signIn();
+  const sake = buildRecord('sake');
+  const tastings = Array.from({ length: 100 }, (_, index) =>
+    buildRecord('tasting', { sakeId: sake.id, date: addDays('2025-01-01', index) }),
+  );
+  await account.syncRecords([sake, ...tastings]);
+  await phone.restartApp();
+  await phone.openTab('Journal');
+  await getHistoryCards(phone).first().hover();
+
+  await expect(async () => {
+    await phone.page.mouse.wheel(0, 3000);
+    expect(await phone.getText('Jan 1, 2025').count()).toBe(1);
+  }).toPass({ intervals: [100] });
+});
+
+test("a user's own sake can be corrected", async ({ phone }) => {
+  await phone.continueAsGuest();
+  await enterSake(phone, 'Mispelt Sake', 'Add to cellar');
+  await phone.tapButton('Save');
+  await phone.tapButton(/^Mispelt Sake/);
+
+  await phone.tapButton('Edit sake');
+  await phone.fillFields({ Name: 'Corrected Sake' });
+  await phone.tapButton('Save');
+
+  await expect(phone.page.getByRole('heading', { name: 'Corrected Sake' })).toBeVisible();
+});

@@ -19,7 +19,7 @@ const FIXED_FRONT_READING: LabelReading = {
   abv: null,
   name: '獺祭 純米大吟醸 45',
   brand: '獺祭',
-  brewery: '獺祭',
+  brewery: '旭酒造',
   prefectureCode: 35,
 };
 

@@ -23,7 +23,7 @@ export function DraftList() {
           onDelete={() => deleteDraft(draft)}
           onPress={() => router.push(getDraftRoute(draft))}
         >
-          <DraftSummary draft={draft} />
+          <DraftSummary hasTapHint draft={draft} />
         </SwipeCard>
       ))}
       <View style={styles.divider} />

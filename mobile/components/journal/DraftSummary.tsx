@@ -8,7 +8,13 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useSake } from '@/hooks/useSake';
 import type { Draft } from '@/services/store/drafts';
 
-export function DraftSummary({ draft }: { draft: Draft }) {
+export function DraftSummary({
+  draft,
+  hasTapHint = false,
+}: {
+  draft: Draft;
+  hasTapHint?: boolean;
+}) {
   const { t } = useTranslation();
   const { formatText } = useFormatters();
   const subject = useSake(draft.sakeId).data;
@@ -24,9 +30,11 @@ export function DraftSummary({ draft }: { draft: Draft }) {
         {name || t(isUnread ? 'drafts.unreadLabel' : 'drafts.unnamed')}
       </AppText>
       {tasting?.rating ? <Stars rating={tasting.rating} /> : null}
-      <AppText variant="caption" color="caution" style={MENU_BUTTON_CLEARANCE}>
-        {t(isUnread ? 'drafts.readLater' : 'drafts.tapToFinish')}
-      </AppText>
+      {hasTapHint && (
+        <AppText variant="caption" color="caution" style={MENU_BUTTON_CLEARANCE}>
+          {t(isUnread ? 'drafts.readLater' : 'drafts.tapToFinish')}
+        </AppText>
+      )}
     </MediaRow>
   );
 }

@@ -38,7 +38,8 @@ export function SakePhoto({
   return (
     <View aria-hidden style={[layout.center, styles.frame, style]}>
       {!sake && !photoId && <Icon name="create-outline" size="lg" />}
-      {!uri && initial ? (
+      {/* Shows until the photo covers it, and offline when it is not cached. */}
+      {initial ? (
         <AppText variant="banner" color="accent" maxFontSizeMultiplier={1}>
           {initial}
         </AppText>

@@ -12,6 +12,7 @@ export function CardList<Item>(listProps: FlatListProps<Item>) {
       keyboardDismissMode="on-drag"
       initialNumToRender={8}
       windowSize={7}
+      onEndReachedThreshold={2}
       contentContainerStyle={[layout.contentWidth, styles.content, { paddingBottom }]}
       {...listProps}
     />
