@@ -19,12 +19,15 @@ const YEAR_FIRST_PATTERN = new RegExp(`(?<!\\d-?)(${DIGIT}{4})${SEPARATOR}${MONT
 const MONTH_FIRST_PATTERN = /(?<!\d)(\d\d?)[./](20\d\d)(?!\d)/g;
 const ERA = '(令和|平成|(?<![a-z])[rh])\\.?\\s?';
 const ERA_PATTERN = new RegExp(`${ERA}(元|${DIGIT}{1,3})${SEPARATOR}${MONTH}`, 'gi');
+const NOT_BOTTLE_SIZE = '(?!1\\.8(?!\\.))';
 const HEADED_PATTERNS = [
   new RegExp(
-    `(?<=^|[^\\p{L}\\p{N}+-]|[月日])(?<!度\\W{0,2}|\\d[.,/]\\s?)(\\d\\d?)${SEPARATOR}${MONTH}`,
+    `(?<=^|[^\\p{L}\\p{N}+-]|[月日])(?<!度\\W{0,2}|\\d[.,/]\\s?)${NOT_BOTTLE_SIZE}(\\d\\d?)${SEPARATOR}${MONTH}`,
     'giu',
   ),
   /(?<!\d)(20\d\d)(\d\d)(?!\d)/g,
+  // A stamp's first dot is often too faint to read.
+  /^'?([12]\d)(\d)\.$/g,
 ];
 // A decimal number looks like a short date, so without a heading it needs a day or a lot letter.
 const STAMP_PATTERN = /^'?(\d\d?)\.\s?(\d\d?)\.\s?(?:\d\d?|[A-Z]{1,2})$/g;

@@ -8,7 +8,9 @@ const EVIDENCE_TOLERANCE = 0.35;
 const MIN_TOLERATED_LOSS = 1;
 const MIN_MENU_PRICE_COUNT = 4;
 const MIN_PROSE_LENGTH = 14;
-const PRICE_PATTERN = /[\d,〇一二三四五六七八九十百千]{3,}円|[¥\\][\d,]{3,}/;
+// 円 is easily misread as 月, and no month has three digits.
+const PRICE_PATTERN =
+  /[〇一二三四五六七八九]{3,}月|[\d,〇一二三四五六七八九十百千]{3,}円|[¥\\][\d,]{3,}/;
 const SAKE_PHRASE_PATTERN =
   /rice\s?wine|wine\s?(?:challenge|glass|yeast)|distilled\s?alc|ワイン(?:グラス|酵母|樽|の|チャレンジ)|柱焼酎|梅酒造/i;
 const FRUIT_PATTERN = /^(?:うめ|ゆず|いちご|みかん|れもん|りんご)(?:のお?)?酒?$/;

@@ -18,7 +18,7 @@ const WORDS_BY_KIND = {
   general: `アルコール分 アルコール度 アルコール 製造年月 蔵出年月 出荷年月 賞味期限 度以上 度未満 歳未満 原材料名
     原材料 内容量 製造者 製造元 醸造元 販売者 販売元 輸入者 株式会社 有限会社 合資会社 合名会社 合同会社
     醸造 謹醸 登録商標 商標 国産 品目 非公開 要冷蔵 限定品 限定 季節限定 数量限定 特別 特撰 上撰 特選 手造り
-    仕込 使用 酵母 蔵元 創業 金賞受賞 未成年者 飲酒 お酒 二十歳 alcohol brewery brewing imported product
+    仕込 使用 酵母 蔵元 創業 金賞受賞 未成年者 飲酒 お酒 二十歳 alcohol alcool ingredients brewery brewing imported product
     japanese japan since premium limited`,
   otherDrink: `焼酎 本格焼酎 泡盛 リキュール 梅酒 うめ酒 ゆず酒 柚子酒 果実酒 果実のお酒 ウイスキー ウヰスキー ワイン ビール
     発泡酒 麦芽 スピリッツ ブランデー 本みりん 酸化防止剤 shochu awamori umeshu liqueur whisky whiskey

@@ -1,5 +1,4 @@
 import {
-  getLocalizedBrandName,
   GRADE_NAMES,
   LOCALES,
   localizeText,
@@ -56,9 +55,10 @@ function findCatalogSake(
 }
 
 function composeName(brand: LabelBrand, { grade }: LabelDetails): LocalizedText {
-  const name = getLocalizedBrandName(brand as BrandInput);
-  for (const locale of LOCALES) {
-    if (grade && name[locale]) name[locale] += ` ${GRADE_NAMES[grade][locale]}`;
+  const spellings = { ja: brand.name, en: brand.romaji, ko: brand.hangul };
+  const name: LocalizedText = {};
+  for (const locale of LOCALES.filter((locale) => spellings[locale])) {
+    name[locale] = grade ? `${spellings[locale]} ${GRADE_NAMES[grade][locale]}` : spellings[locale];
   }
   return name;
 }

@@ -22,7 +22,7 @@ export interface Identification {
 }
 
 // Scores are in nats.
-const MIN_PLAUSIBLE_SCORE = 8.5;
+const MIN_PLAUSIBLE_SCORE = 7.5;
 const MIN_CERTAIN_SCORE = 9.5;
 const MIN_CERTAIN_BREWERY_SCORE = 11.5;
 const MIN_CONFIDENT_SCORE = 12;

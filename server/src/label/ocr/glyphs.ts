@@ -19,7 +19,7 @@ export interface Glyph {
 const MIN_LIKELY_PROBABILITY = 0.02;
 // Characters that look alike or that names use interchangeably, each followed by its match key.
 const EQUIVALENT_PAIRS =
-  '乃の 之の ー一 力か 二に 口ろ 八は 工え 夕た 卜と っつ ゃや ゅゆ ょよ ゖけ 衞衛 邉辺 邊辺';
+  '乃の 之の ー一 力か 二に 口ろ 八は 工え 夕た 卜と っつ ゃや ゅゆ ょよ ゖけ 衞衛 邉辺 邊辺 藝芸 萊莱 穩穏';
 const EQUIVALENTS = new Map(
   EQUIVALENT_PAIRS.split(' ').map((pair) => [pair.charAt(0), pair.charAt(1)]),
 );

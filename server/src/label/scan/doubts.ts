@@ -16,16 +16,20 @@ export function findDoubts(
   side: LabelRequest['side'],
   lines: TextLine[],
 ): Record<Doubt, boolean> {
-  const isPrinted = (heading: RegExp) =>
-    lines.some(({ text, confidence }) => confidence > MIN_HEADING_CONFIDENCE && heading.test(text));
+  const legibleLines = lines.filter(({ confidence }) => confidence > MIN_HEADING_CONFIDENCE);
+  // Most fronts print no numbers, so a missing one matters only where its heading was seen.
+  const printedNumbers = NUMBER_HEADINGS.filter(
+    ([, heading]) => side === 'back' || legibleLines.some(({ text }) => heading.test(text)),
+  );
+  const isNumberMissing = printedNumbers.some(([field]) => reading[field] === null);
   return {
     noBrand: side === 'front' && (reading.brand === null || reading.brewery === null),
     weakBrand: reading.lowConfidenceFields.includes('name'),
     noGrade: reading.grade === null,
-    // Most fronts print no numbers, so a missing one matters only where its heading was seen.
-    noNumber: NUMBER_HEADINGS.some(
-      ([field, heading]) => reading[field] === null && (side === 'back' || isPrinted(heading)),
-    ),
-    weakDetail: reading.lowConfidenceFields.some((field) => field in labelDetailsSchema.shape),
+    // A lone heading is usually a blank date box, or belongs to text around the bottle's side.
+    noNumber: isNumberMissing && printedNumbers.length > 1,
+    weakDetail:
+      isNumberMissing ||
+      reading.lowConfidenceFields.some((field) => field in labelDetailsSchema.shape),
   };
 }

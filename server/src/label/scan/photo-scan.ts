@@ -1,8 +1,9 @@
-import { getArea, getCoveredFraction, getSimilarity, reverseBox, type Box } from '../ocr/box';
+import { getSimilarity, reverseBox, type Box } from '../ocr/box';
 import type { OcrEngine } from '../ocr/engine';
 import type { Photo } from '../ocr/photo';
 import { rereadUprightDigits } from '../ocr/upright-digits';
 import { buildTextLine, type TextLine } from '../text-line';
+import { isClearlyReadIn, isTooSmall } from './select-boxes';
 
 /** One way to crop a line for the recognizer. */
 export interface Crop {
@@ -10,23 +11,21 @@ export interface Crop {
   stretch: number;
 }
 
-const MAX_BOXES_PER_DETECTION = 48;
 const MIN_DUPLICATE_SIMILARITY = 0.9;
-const MIN_CLEAR_CONFIDENCE = 0.93;
-const MIN_CLEAR_PROSE_CONFIDENCE = 0.8;
-const MIN_PROSE_LENGTH = 14;
-const MIN_LEGIBLE_THICKNESS = 6;
-const MIN_LONE_CHARACTER_FRACTION = 0.04;
 const MAX_ILLEGIBLE_CONFIDENCE = 0.7;
 const MIN_LONG_ASPECT_RATIO = 5;
-const MAX_FAILED_REVERSAL_COUNT = 1;
+const MIN_REVERSED_CONFIDENCE = 0.6;
+const MIN_REVERSED_CONFIDENCE_GAIN = 0.15;
+// Most photos are upright, so few lines are tried reversed unless one turns out to be.
+const INITIAL_REVERSAL_BUDGET = 2;
+const REVERSAL_BUDGET_PER_SUCCESS = 3;
 
 /** Accumulates the lines of one photo over several passes, and never reads the same crop twice. */
 export class PhotoScan {
   readonly lines: TextLine[] = [];
   readonly frame: Box;
   private readonly crops: Crop[] = [];
-  private failedReversalCount = 0;
+  private reversalBudget = INITIAL_REVERSAL_BUDGET;
 
   constructor(
     private readonly photo: Photo,
@@ -36,13 +35,16 @@ export class PhotoScan {
     this.frame = { x: width / 2, y: height / 2, length: width, thickness: height, angle: 0 };
   }
 
-  async readRegion(region: Box, pixelCount: number): Promise<void> {
+  async detectUnreadBoxes(region: Box, pixelCount: number): Promise<Box[]> {
     const boxes = await this.engine.detectText(this.photo, region, pixelCount);
-    const newBoxes = boxes
-      .filter((box) => !this.isSpeck(box) && !this.isClearlyRead(box))
-      .sort((first, second) => second.length - first.length)
-      .slice(0, MAX_BOXES_PER_DETECTION);
-    for (const box of newBoxes) await this.readEitherWayUp(box);
+    return boxes.filter(
+      (box) =>
+        !isTooSmall(box, this.frame) && !this.lines.some((line) => isClearlyReadIn(box, line)),
+    );
+  }
+
+  async readBoxes(boxes: Box[]): Promise<void> {
+    for (const box of boxes) await this.readEitherWayUp(box);
   }
 
   async readCrops(crops: Crop[]): Promise<void> {
@@ -58,9 +60,12 @@ export class PhotoScan {
     if (!this.mayBeUpsideDown(line)) return this.addLine(line);
 
     const reversed = await this.recognizeCrop({ box: reverseBox(box), stretch: 1 });
-    const isUpsideDown =
-      reversed.confidence > Math.max(0.6, line.confidence + 0.15) && reversed.text.length > 2;
-    this.failedReversalCount += isUpsideDown ? -3 : 1;
+    const minConfidence = Math.max(
+      MIN_REVERSED_CONFIDENCE,
+      line.confidence + MIN_REVERSED_CONFIDENCE_GAIN,
+    );
+    const isUpsideDown = reversed.confidence > minConfidence && reversed.text.length > 2;
+    this.reversalBudget += isUpsideDown ? REVERSAL_BUDGET_PER_SUCCESS : -1;
     this.addLine(isUpsideDown ? reversed : line);
   }
 
@@ -68,7 +73,7 @@ export class PhotoScan {
     if (confidence > MAX_ILLEGIBLE_CONFIDENCE || text.length < 2) return false;
     const isOnRisingDiagonal = Math.sin(2 * box.angle) < -0.85;
     const isLong = box.length > MIN_LONG_ASPECT_RATIO * box.thickness;
-    return isOnRisingDiagonal || (isLong && this.failedReversalCount <= MAX_FAILED_REVERSAL_COUNT);
+    return isOnRisingDiagonal || (isLong && this.reversalBudget > 0);
   }
 
   private async recognizeCrop(crop: Crop): Promise<TextLine> {
@@ -90,25 +95,6 @@ export class PhotoScan {
         crop.stretch === stretch &&
         Math.cos(crop.box.angle - box.angle) > 0.99 &&
         getSimilarity(crop.box, box) > MIN_DUPLICATE_SIMILARITY,
-    );
-  }
-
-  /** A lone character matters only when it is large enough to be part of a name. */
-  private isSpeck({ length, thickness }: Box): boolean {
-    const minLoneCharacterSize = MIN_LONE_CHARACTER_FRACTION * Math.sqrt(getArea(this.frame));
-    return thickness < (length < 1.2 * thickness ? minLoneCharacterSize : MIN_LEGIBLE_THICKNESS);
-  }
-
-  private isClearlyRead(box: Box): boolean {
-    return this.lines.some(
-      (line) =>
-        line.confidence >
-          (line.text.length < MIN_PROSE_LENGTH
-            ? MIN_CLEAR_CONFIDENCE
-            : MIN_CLEAR_PROSE_CONFIDENCE) &&
-        line.box.thickness < 1.5 * box.thickness &&
-        box.length < line.box.length + box.thickness / 2 &&
-        getCoveredFraction(box, line.box) > 0.75,
     );
   }
 }
