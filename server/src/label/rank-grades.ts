@@ -14,6 +14,7 @@ const PROSE_PATTERN = /[、。]|(?:\p{sc=Hiragana}.*){3}(?:です|ます|した)
 export function rankGrades(lines: TextLine[], layout: Layout): Vote<Grade>[] {
   const votes = rankFindings(lines, (line) =>
     findGrades(line.text).map((finding) => {
+      // Confidence counts twice, because the recognizer tends to see grade words in artwork.
       const confidence = Math.min(...line.confidences.slice(finding.start, finding.end));
       const proseWeight = PROSE_PATTERN.test(line.text) ? PROSE_WEIGHT : 1;
       return { ...finding, weight: confidence * proseWeight * (1 - layout(line).offset / 2) };
@@ -26,8 +27,9 @@ export function rankGrades(lines: TextLine[], layout: Layout): Vote<Grade>[] {
   let grade = best;
   for (const { value, support } of votes.filter((vote) => vote.support >= minSupport)) {
     const combined = parseGrade(GRADE_NAMES[grade.value].ja + GRADE_NAMES[value].ja);
-    if (combined && GRADE_PARTS[combined]?.includes(grade.value))
+    if (combined && GRADE_PARTS[combined]?.includes(grade.value)) {
       grade = { value: combined, support };
+    }
   }
   const parts = [grade.value, ...(GRADE_PARTS[grade.value] ?? [])];
   return [grade, ...votes.filter(({ value }) => !parts.includes(value))].sort(compareSupport);

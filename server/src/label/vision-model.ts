@@ -1,4 +1,4 @@
-import type { LabelField } from '@kikicho/domain';
+import { labelReadingSchema } from '@kikicho/domain';
 import type { ModelServerClient } from '../model-server/model-server-client';
 import type { LabelResult } from './label-reader';
 import { normalizePhoto } from './ocr/photo';
@@ -10,15 +10,7 @@ const PROMPT = `Transcribe the label of the central bottle in this photo. Reply 
 "brand": the brand name exactly as printed, or null unless it is clearly legible.
 "lines": every other legible line of the label, exactly as printed.
 Do not translate, guess or add text that is not visible.`;
-const LABEL_FIELDS: LabelField[] = [
-  'name',
-  'brewery',
-  'prefectureCode',
-  'grade',
-  'polishingRatio',
-  'abv',
-  'bottlingDate',
-];
+const LABEL_FIELDS = labelReadingSchema.shape.lowConfidenceFields.element.options;
 
 /** Asks for text, not fields, so that the label grammar and the brand index still apply. */
 export async function transcribePhoto(

@@ -102,6 +102,12 @@ describe('image formats', () => {
     expect((await readPhoto(photo)).reading.sakeId).toBe('dassai-45');
   });
 
+  it('an upside-down photo without EXIF orientation is read', async () => {
+    const upright = await drawLabel({ brand: '八海山', lines: ['原材料名 米、米こうじ'] });
+    const { reading } = await readPhoto(await sharp(upright).rotate(180).toBuffer());
+    expect(reading.brand).toBe('八海山');
+  });
+
   it.each([
     ['a 16-bit PNG with alpha', (image) => image.ensureAlpha().toColourspace('rgb16').png()],
     ['a greyscale JPEG', (image) => image.toColourspace('b-w')],

@@ -8,12 +8,13 @@ const KANJI_INFORMATION = 6.5;
 const COMMON_KANJI = new Set(
   '一三十人大小山川上下中日月本生米酒田水天古正名白金純吟醸造特別製年度分原料国産県株式会社有限合精歩蔵',
 );
-export const COMMON_KANJI_INFORMATION = 4.8;
+const COMMON_KANJI_INFORMATION = 4.8;
 // A brand often shares a run with its own alias and brewery. That does not make the run common.
 const RUN_COUNT_DISCOUNT = 3;
+const MIN_INFORMATION_SHARE = 0.25;
 const CONTEXT_LENGTHS = [1, 3];
 
-export function getCharacterInformation(character: string): number {
+function getCharacterInformation(character: string): number {
   if (character < '\u3005') return LATIN_INFORMATION;
   if (character < '\u3400') return KANA_INFORMATION;
   return COMMON_KANJI.has(character) ? COMMON_KANJI_INFORMATION : KANJI_INFORMATION;
@@ -47,7 +48,7 @@ export function buildInformationModel(keys: string[]): InformationModel {
       );
       return Math.min(
         information,
-        ...runs.map((run) => getConditionalInformation(run) + information / 4),
+        ...runs.map((run) => getConditionalInformation(run) + MIN_INFORMATION_SHARE * information),
       );
     });
 }

@@ -51,15 +51,16 @@ function mergeRepeatedMentions(sortedMentions: Mention[]): Mention[] {
     });
 }
 
-function scoreMaker(brand: BrandInput, mentions: Mention[], printedMaker: Maker): number {
-  const isOtherBrewery = printedMaker.brewery && !mentions.some(({ kind }) => kind === 'brewery');
-  const breweryScore =
-    isOtherBrewery && printedMaker.brewery !== brand.brewery ? -OTHER_BREWERY_COST : 0;
-  if (printedMaker.prefectureCode === null) return breweryScore;
-  return (
-    breweryScore +
-    ADDRESS_EVIDENCE * (brand.prefectureCode === printedMaker.prefectureCode ? 1 : -2)
-  );
+function getOtherBreweryCost(brand: BrandInput, mentions: Mention[], { brewery }: Maker): number {
+  const isExplained = brewery === brand.brewery || mentions.some(({ kind }) => kind === 'brewery');
+  return brewery && !isExplained ? OTHER_BREWERY_COST : 0;
+}
+
+/** Breweries have namesakes in other prefectures far more often than brands do. */
+function scoreAddress(brand: BrandInput, isNamed: boolean, { prefectureCode }: Maker): number {
+  if (prefectureCode === null) return 0;
+  if (prefectureCode === brand.prefectureCode) return ADDRESS_EVIDENCE;
+  return isNamed ? -ADDRESS_EVIDENCE : -2 * ADDRESS_EVIDENCE;
 }
 
 /** A headline that contains the brand's name and goes on may be another brand. */
@@ -93,15 +94,12 @@ export function rankBrands(
       const mentions = mergeRepeatedMentions(brandMentions);
       const mentionScore = (mentions[0]?.score ?? 0) + sumExcessScores(mentions.slice(1));
       const isNamed = mentions.some(({ kind }) => kind !== 'brewery');
-      return {
-        brand,
-        mentions,
-        isNamed,
-        score:
-          mentionScore +
-          scoreMaker(brand, mentions, printedMaker) -
-          getLongerNameCost(brand, printedBrand),
-      };
+      const score =
+        mentionScore +
+        scoreAddress(brand, isNamed, printedMaker) -
+        getOtherBreweryCost(brand, mentions, printedMaker) -
+        getLongerNameCost(brand, printedBrand);
+      return { brand, mentions, isNamed, score };
     })
     .sort(compareScores);
   return dropNeighbouringBottles(ranked);

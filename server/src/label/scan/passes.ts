@@ -35,7 +35,7 @@ export const PASSES: Pass[] = [
   { run: detectLines('label', 200_000) },
   { run: rereadHeadlines, doubts: ['noBrand', 'weakBrand'] },
   { run: rereadDetails, doubts: ['noGrade', 'noNumber', 'weakDetail'] },
-  { run: detectLines('label', 500_000), doubts: ['noBrand', 'noGrade', 'noNumber'] },
+  { run: detectLines('label', 380_000), doubts: ['noBrand', 'noGrade', 'noNumber'] },
   { run: detectLines('frame', 280_000), doubts: ['noBrand', 'noNumber'] },
   { run: detectLines('label', 25_000), doubts: ['noBrand'] },
   { run: rereadHeadlines, doubts: ['noBrand'] },

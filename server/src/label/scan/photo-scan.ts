@@ -16,7 +16,7 @@ const MAX_ILLEGIBLE_CONFIDENCE = 0.7;
 const MIN_LONG_ASPECT_RATIO = 5;
 const MIN_REVERSED_CONFIDENCE = 0.6;
 const MIN_REVERSED_CONFIDENCE_GAIN = 0.15;
-// Most photos are upright, so few lines are tried reversed unless one turns out to be.
+// Most photos are upright, so only a few long lines are tried reversed until one reads better.
 const INITIAL_REVERSAL_BUDGET = 2;
 const REVERSAL_BUDGET_PER_SUCCESS = 3;
 
@@ -73,7 +73,7 @@ export class PhotoScan {
     if (confidence > MAX_ILLEGIBLE_CONFIDENCE || text.length < 2) return false;
     const isOnRisingDiagonal = Math.sin(2 * box.angle) < -0.85;
     const isLong = box.length > MIN_LONG_ASPECT_RATIO * box.thickness;
-    return isOnRisingDiagonal || (isLong && this.reversalBudget > 0);
+    return isOnRisingDiagonal || this.reversalBudget > (isLong ? 0 : INITIAL_REVERSAL_BUDGET);
   }
 
   private async recognizeCrop(crop: Crop): Promise<TextLine> {
