@@ -3,17 +3,11 @@
 import argparse
 from pathlib import Path
 
-import onnxruntime
-import torch
-
 from paths import MODEL_DIRECTORY
 from recognizer.checkpoint import load_checkpoint
 from recognizer.initialization import InitialModel, build_initial_model
 from recognizer.network import Recognizer
-from synthesis.images import LINE_HEIGHT
-
-INPUT_NAME = "x"
-OUTPUT_NAME = "softmax_11.tmp_0"
+from recognizer.onnx_file import verify_onnx, write_onnx
 
 
 def average_checkpoints(paths: list[Path]) -> tuple[Recognizer, list[str]]:
@@ -34,30 +28,6 @@ def blend_with_stock(network: Recognizer, stock: InitialModel, stock_share: floa
     for name, weight in network.state_dict().items():
         rows = ~stock.is_new_class if name.startswith("classifier") else ...
         weight[rows] = weight.lerp(stock_weights[name], stock_share)[rows]
-
-
-def write_onnx(network: Recognizer, path: Path) -> None:
-    torch.onnx.export(
-        network,
-        (torch.zeros(2, 3, LINE_HEIGHT, 160),),
-        path,
-        input_names=[INPUT_NAME],
-        output_names=[OUTPUT_NAME],
-        dynamic_axes={INPUT_NAME: {0: "batch", 3: "width"}, OUTPUT_NAME: {0: "batch", 1: "frame"}},
-        opset_version=17,
-        dynamo=False,
-    )
-
-
-def verify_onnx(network: Recognizer, path: Path) -> None:
-    """Raises unless the file agrees with network at sizes other than the traced one."""
-    options = onnxruntime.SessionOptions()
-    options.intra_op_num_threads = 1
-    session = onnxruntime.InferenceSession(path, options)
-    for batch_size, width in ((1, 37), (3, 320)):
-        images = torch.rand(batch_size, 3, LINE_HEIGHT, width) * 2 - 1
-        (actual,) = session.run(None, {INPUT_NAME: images.numpy()})
-        torch.testing.assert_close(torch.tensor(actual), network(images), atol=1e-3, rtol=0)
 
 
 def main() -> None:
