@@ -1,3 +1,4 @@
+import './browser/idle-timeout';
 import { registerRootComponent } from 'expo';
 import { AppRoot } from '@/components/app/AppRoot';
 import { i18n } from '@/i18n';

@@ -1,7 +1,12 @@
-import { FlatList, type FlatListProps, StyleSheet } from 'react-native';
+import { FlatList, type FlatListProps, StyleSheet, View } from 'react-native';
 import { layout } from '@/constants/layout';
 import { sizes, spacing } from '@/constants/theme';
 import { useBottomInset } from '@/hooks/useBottomInset';
+
+/** The list's height estimates include a separator but not a `gap`, which would make it jump. */
+function CardSeparator() {
+  return <View style={styles.spaceBelow} />;
+}
 
 /** A virtualized list that ends clear of the tab bar and the add button. */
 export function CardList<Item>(listProps: FlatListProps<Item>) {
@@ -12,6 +17,8 @@ export function CardList<Item>(listProps: FlatListProps<Item>) {
       keyboardDismissMode="on-drag"
       initialNumToRender={8}
       windowSize={7}
+      ItemSeparatorComponent={CardSeparator}
+      ListHeaderComponentStyle={styles.spaceBelow}
       onEndReachedThreshold={2}
       contentContainerStyle={[layout.contentWidth, styles.content, { paddingBottom }]}
       {...listProps}
@@ -20,5 +27,6 @@ export function CardList<Item>(listProps: FlatListProps<Item>) {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingHorizontal: spacing.list, gap: spacing.md },
+  content: { flexGrow: 1, paddingHorizontal: spacing.list },
+  spaceBelow: { paddingBottom: spacing.md },
 });
