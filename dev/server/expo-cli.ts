@@ -35,7 +35,11 @@ export async function exportApp(
   args: string[],
   apiUrl: string,
 ): Promise<void> {
-  const expo = spawnExpo(project, ['export', ...args], apiUrl, ['ignore', 'ignore', 'pipe']);
+  const expo = spawnExpo(project, ['export', '--max-workers', '2', ...args], apiUrl, [
+    'ignore',
+    'ignore',
+    'pipe',
+  ]);
   const [errorOutput, [exitCode]] = await Promise.all([
     expo.stderr && text(expo.stderr),
     once(expo, 'close'),
